@@ -1,0 +1,70 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import * as v from 'valibot';
+import { isCalendarDate, toCalendarDate } from '../utils/dates';
+import { formatNumber, isBlank } from '../utils/text';
+import { normalizeUrl } from '../utils/urls';
+import { getLatestDateApplied } from './applications';
+import { MAX_LENGTHS } from './constants';
+import { cvLinkTypeSchema, isTimestamp, statusSchema } from './recordSchemas';
+
+function limitLength(maxLength) {
+    return v.maxLength(
+        maxLength,
+        issue => `Too long: ${formatNumber(issue.input.length)} of ${formatNumber(maxLength)} characters`,
+    );
+}
+
+function createRequiredTextSchema(maxLength, emptyMessage) {
+    return v.pipe(
+        v.string(),
+        v.trim(),
+        v.check(text => !isBlank(text), emptyMessage),
+        limitLength(maxLength),
+    );
+}
+
+function createOptionalUrlSchema(maxLength) {
+    return v.pipe(
+        v.string(),
+        v.transform(text => (isBlank(text) ? '' : normalizeUrl(text))),
+        v.string('Enter a web address, like example.com'),
+        limitLength(maxLength),
+    );
+}
+
+export function createApplicationFormSchema(now) {
+    const latestDate = getLatestDateApplied(toCalendarDate(now));
+    return v.object({
+        title: createRequiredTextSchema(MAX_LENGTHS.title, 'Enter a job title'),
+        company: createRequiredTextSchema(MAX_LENGTHS.company, 'Enter a company'),
+        dateApplied: v.pipe(
+            v.string(),
+            v.check(isCalendarDate, 'Choose a date'),
+            v.maxValue(latestDate, 'Choose a date no later than tomorrow'),
+        ),
+        status: statusSchema,
+        postingUrl: createOptionalUrlSchema(MAX_LENGTHS.postingUrl),
+        notes: v.pipe(v.string(), v.trim(), limitLength(MAX_LENGTHS.notes)),
+    });
+}
+
+export function createReminderFormSchema(now) {
+    return v.object({
+        fireAt: v.pipe(
+            v.custom(isTimestamp, 'Choose a date and time'),
+            v.check(
+                fireAt => differenceInMinutes(fireAt, now) >= 1,
+                'Choose a time at least one minute from now',
+            ),
+        ),
+        message: createRequiredTextSchema(MAX_LENGTHS.message, 'Enter a message'),
+    });
+}
+
+export function createCvLinkFormSchema() {
+    return v.object({
+        type: cvLinkTypeSchema,
+        label: createRequiredTextSchema(MAX_LENGTHS.label, 'Enter a label'),
+        url: v.pipe(createOptionalUrlSchema(MAX_LENGTHS.url), v.nonEmpty('Enter a URL')),
+    });
+}
