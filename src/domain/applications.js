@@ -50,11 +50,8 @@ export function changeStatus(application, status, changedAt) {
     };
 }
 
-export function editApplication(application, { status = application.status, ...fields }, updatedAt) {
-    const edited = hasChangedFields(application, fields)
-        ? { ...application, ...fields, updatedAt }
-        : application;
-    return changeStatus(edited, status, updatedAt);
+export function editApplication(application, fields, updatedAt) {
+    return hasChangedFields(application, fields) ? { ...application, ...fields, updatedAt } : application;
 }
 
 export function archiveApplication(application, updatedAt) {

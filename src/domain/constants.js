@@ -1,4 +1,5 @@
 export const SCHEMA_VERSION = 1;
+export const RECOVERY_KEY_PREFIX = 'recovery:';
 
 export const STATUSES = ['applied', 'interview', 'offer', 'declined'];
 export const STATUS_FILTERS = ['all', ...STATUSES];

@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import * as v from 'valibot';
 import { isCalendarDate, toCalendarDate } from '../utils/dates';
-import { formatNumber, isBlank } from '../utils/text';
+import { formatNumber, isBlank, normalizeLineEndings } from '../utils/text';
 import { normalizeUrl } from '../utils/urls';
 import { getLatestDateApplied } from './applications';
 import { MAX_LENGTHS } from './constants';
@@ -44,7 +44,12 @@ export function createApplicationFormSchema(now) {
         ),
         status: statusSchema,
         postingUrl: createOptionalUrlSchema(MAX_LENGTHS.postingUrl),
-        notes: v.pipe(v.string(), v.trim(), limitLength(MAX_LENGTHS.notes)),
+        notes: v.pipe(
+            v.string(),
+            v.trim(),
+            v.transform(normalizeLineEndings),
+            limitLength(MAX_LENGTHS.notes),
+        ),
     });
 }
 

@@ -5,6 +5,7 @@ import {
     CV_LINK_TYPES,
     LIST_MODES,
     REMINDER_STATES,
+    SCHEMA_VERSION,
     SEGMENTS,
     STATUSES,
     STATUS_FILTERS,
@@ -81,6 +82,10 @@ export const EMPTY_DOCUMENTS = {
     cvLinks: [],
     preferences: v.getFallbacks(preferencesSchema),
 };
+
+export function isNewerVersion(schemaVersion) {
+    return typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION;
+}
 
 export function isTimestamp(value) {
     return v.is(timestampSchema, value);

@@ -14,6 +14,10 @@ export function isBlank(text) {
     return !VISIBLE_CHARACTER_PATTERN.test(text);
 }
 
+export function normalizeLineEndings(text) {
+    return text.replace(/\r\n?/g, '\n');
+}
+
 export function collapseWhitespace(text) {
     return text.replace(/\s+/g, ' ').trim();
 }

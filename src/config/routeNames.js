@@ -1,0 +1,17 @@
+export const ROUTES = {
+    tabs: 'Tabs',
+    applications: 'Applications',
+    cvLinks: 'CvLinks',
+    applicationDetail: 'ApplicationDetail',
+    followUps: 'FollowUps',
+    insights: 'Insights',
+    settings: 'Settings',
+    importPreview: 'ImportPreview',
+    applicationForm: 'ApplicationForm',
+    applicationStatus: 'ApplicationStatus',
+    reminderForm: 'ReminderForm',
+    cvLinkForm: 'CvLinkForm',
+    cvLinkMenu: 'CvLinkMenu',
+    importColumn: 'ImportColumn',
+    importStatus: 'ImportStatus',
+};

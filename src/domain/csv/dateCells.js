@@ -1,0 +1,82 @@
+import { addCalendarDays, isCalendarDate } from '../../utils/dates';
+
+const MONTH_NAMES =
+    'january february march april may june july august september october november december'.split(' ');
+const MAX_DATE_CELL_LENGTH = 100;
+
+// A time and everything after it, such as a time zone. The date is taken as written.
+const TIME_PATTERN = /(?:t|[\s,]+(?:at )?)\d{1,2}(?::\d{2}|\s?[ap]m\b).*$/;
+const FILLER_PATTERN = /\b(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|of)\b/g;
+const ORDINAL_PATTERN = /(\d)(?:st|nd|rd|th)\b/g;
+const TOKEN_PATTERN = /\d+|[^\d\s,./'年月日–-]+/g;
+
+// Spreadsheets count days from this date. The pattern covers 2009 to 2064.
+const SERIAL_EPOCH = '1899-12-30';
+const SERIAL_PATTERN = /^[45]\d{4}(?:[.,]\d+)?$/;
+
+function splitIntoTokens(cell) {
+    const text = cell
+        .toLowerCase()
+        .replace(TIME_PATTERN, '')
+        .replace(FILLER_PATTERN, '')
+        .replace(ORDINAL_PATTERN, '$1')
+        .replace(/^(20\d{2})(\d{2})(\d{2})$/, '$1-$2-$3');
+    return text.match(TOKEN_PATTERN) ?? [];
+}
+
+function getMonthNumber(token) {
+    return token.length < 3 ? 0 : MONTH_NAMES.findIndex(monthName => monthName.startsWith(token)) + 1;
+}
+
+function createCalendarDate(year, month, day) {
+    const fullYear = year.length === 2 ? `20${year}` : year;
+    const calendarDate = `${fullYear}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+    return isCalendarDate(calendarDate) ? calendarDate : null;
+}
+
+function parseUnambiguousDate([first, second, third]) {
+    if (getMonthNumber(first) > 0) {
+        return createCalendarDate(third, getMonthNumber(first), second);
+    }
+    if (first.length === 4) {
+        return createCalendarDate(first, getMonthNumber(second) || second, third);
+    }
+    return createCalendarDate(third, getMonthNumber(second), first);
+}
+
+/** Reads `cell` in both date orders. A reading is a calendar date, or null when it is not one. */
+export function parseDateReadings(cell) {
+    if (SERIAL_PATTERN.test(cell)) {
+        const calendarDate = addCalendarDays(SERIAL_EPOCH, parseInt(cell, 10));
+        return { dayFirst: calendarDate, monthFirst: calendarDate };
+    }
+    const tokens = cell.length > MAX_DATE_CELL_LENGTH ? [] : splitIntoTokens(cell);
+    if (tokens.length !== 3) {
+        return { dayFirst: null, monthFirst: null };
+    }
+    const [first, second, third] = tokens;
+    const calendarDate = parseUnambiguousDate(tokens);
+    return {
+        dayFirst: calendarDate ?? createCalendarDate(third, second, first),
+        monthFirst: calendarDate ?? createCalendarDate(third, first, second),
+    };
+}
+
+export function isAmbiguous({ dayFirst, monthFirst }) {
+    return dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
+}
+
+/** Returns the order that the file's dates prove, or null when they prove neither or both. */
+export function detectDateOrder(readingsList) {
+    const provesDayFirst = readingsList.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
+    const provesMonthFirst = readingsList.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
+    if (provesDayFirst === provesMonthFirst) {
+        return null;
+    }
+    return provesDayFirst ? 'dayFirst' : 'monthFirst';
+}
+
+/** Returns the reading in `dateOrder`, or else any valid one. */
+export function chooseReading(readings, dateOrder) {
+    return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
+}
