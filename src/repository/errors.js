@@ -6,3 +6,13 @@ export class CorruptValueError extends Error {
         this.survivingText = survivingText;
     }
 }
+
+/** An operation depends on a document whose stored contents are unknown. */
+export class DocumentNotLoadedError extends Error {
+    constructor(documentName, loadStatus) {
+        super(`Document "${documentName}" has loadStatus "${loadStatus}"`);
+        this.name = 'DocumentNotLoadedError';
+        this.documentName = documentName;
+        this.loadStatus = loadStatus;
+    }
+}

@@ -1,0 +1,43 @@
+import { sortApplications } from '../../domain/applications';
+import { planImport } from '../../domain/csv/importPlan';
+import { sortLinks } from '../../domain/cvLinks';
+import { computeInsights } from '../../domain/insights';
+import { DocumentNotLoadedError } from '../../repository/errors';
+import { findById, indexById } from '../../utils/collections';
+import { selectToday } from '../slices/clockSlice';
+import { selectSpreadsheetImport } from '../slices/spreadsheetImportSlice';
+import { selectLoadStatuses } from '../slices/storageSlice';
+import { createSelector } from './createSelector';
+
+export const selectApplications = state => state.applications;
+export const selectReminders = state => state.reminders;
+const selectCvLinks = state => state.cvLinks;
+
+/** Throws unless the document was read, because a result computed from its empty fallback would lose data. */
+export function selectLoadedDocument(state, documentName) {
+    const loadStatus = selectLoadStatuses(state)[documentName];
+    if (loadStatus !== 'loaded') {
+        throw new DocumentNotLoadedError(documentName, loadStatus);
+    }
+    return state[documentName];
+}
+
+export const selectCollections = createSelector(
+    [selectApplications, selectReminders, selectCvLinks],
+    (applications, reminders, cvLinks) => ({ applications, reminders, cvLinks }),
+);
+
+export const selectSortedApplications = createSelector([selectApplications], sortApplications);
+export const selectApplicationsById = createSelector([selectApplications], indexById);
+export const selectSortedCvLinks = createSelector([selectCvLinks], sortLinks);
+export const selectInsights = createSelector([selectApplications, selectToday], computeInsights);
+
+export const selectApplication = (state, applicationId) => selectApplicationsById(state).get(applicationId);
+export const selectReminder = (state, reminderId) => findById(selectReminders(state), reminderId);
+export const selectCvLink = (state, linkId) => findById(selectCvLinks(state), linkId);
+
+export const selectImportPlan = createSelector(
+    [selectSpreadsheetImport, selectApplications, selectToday],
+    (spreadsheetImport, applications, today) =>
+        spreadsheetImport && planImport({ ...spreadsheetImport, applications, today }),
+);
