@@ -1,5 +1,7 @@
 const VISIBLE_CHARACTER_PATTERN = /[^\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
 const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
+const LEADING_PUNCTUATION_PATTERN = /^[!-/:-@[-`{-~\u2000-\u206F]+/;
 
 // Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel signs. Other combining marks
 // (Japanese voicing, Indic and Thai vowels) distinguish words, so they are kept.
@@ -65,4 +67,21 @@ export function formatList(items) {
         return items.join('');
     }
     return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
+}
+
+/** Joins `parts` with " · ". A left-to-right mark keeps them in order around right-to-left text. */
+export function joinWithDots(parts) {
+    return parts.map(part => (RIGHT_TO_LEFT_PATTERN.test(part) ? `\u200E${part}\u200E` : part)).join(' · ');
+}
+
+/** Returns the first character of each of the first two words, ignoring leading punctuation. */
+export function getInitials(name) {
+    const words = name
+        .split(/\s+/)
+        .map(word => word.replace(LEADING_PUNCTUATION_PATTERN, ''))
+        .filter(Boolean);
+    return (words.length > 0 ? words.slice(0, 2) : [name])
+        .map(word => [...word][0])
+        .join('')
+        .toUpperCase();
 }

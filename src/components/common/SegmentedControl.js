@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING, createStyleHook } from '../../theme';
+import { AppText } from './AppText';
+import { PressableArea } from './PressableArea';
+
+/** `segments` are `{ value, label }`. */
+export function SegmentedControl({ segments, selectedValue, onSelect }) {
+    const styles = useStyles();
+    const widthPercent = 100 / segments.length;
+    const leftPercent = widthPercent * segments.findIndex(segment => segment.value === selectedValue);
+    const indicatorStyle = useAnimatedStyle(() => ({
+        left: withTiming(`${leftPercent}%`, { duration: ANIMATION_DURATION_MS }),
+    }));
+    return (
+        <View role="tablist" style={styles.control}>
+            <View style={styles.track}>
+                <Animated.View style={[styles.indicatorSlot, { width: `${widthPercent}%` }, indicatorStyle]}>
+                    <View style={styles.indicator} />
+                </Animated.View>
+            </View>
+            {segments.map(({ value, label }) => {
+                const isSelected = value === selectedValue;
+                return (
+                    <PressableArea
+                        key={value}
+                        role="tab"
+                        aria-selected={isSelected}
+                        onPress={() => onSelect(value)}
+                        style={styles.segment}
+                    >
+                        <AppText
+                            weight={isSelected ? 'semiBold' : 'medium'}
+                            color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                            isDense
+                            isTabular
+                            numberOfLines={1}
+                            style={styles.label}
+                        >
+                            {label}
+                        </AppText>
+                    </PressableArea>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+    control: { flexDirection: 'row' },
+    // The track is drawn smaller than the touch targets on it.
+    track: {
+        position: 'absolute',
+        top: SPACING.xs,
+        bottom: SPACING.xs,
+        left: 0,
+        right: 0,
+        borderRadius: RADII.control,
+        backgroundColor: colors.surfaceVariant,
+    },
+    indicatorSlot: { position: 'absolute', top: 0, bottom: 0, padding: 2 },
+    indicator: {
+        flex: 1,
+        borderRadius: RADII.control - 2,
+        backgroundColor: colors.surfaceRaised,
+        boxShadow: shadows.control,
+    },
+    segment: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+    label: { fontSize: 14 },
+}));

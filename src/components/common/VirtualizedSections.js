@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { SPACING } from '../../theme';
+import { GroupCell } from './GroupCell';
+import { SectionHeader } from './SectionHeader';
+
+// Keeping the visible rows in position would hide a new first section.
+const MAINTAIN_POSITION = { disabled: true };
+
+function flattenSections(sections) {
+    return sections
+        .filter(section => section.rows.length > 0)
+        .flatMap(section => [
+            { type: 'header', key: section.title, section },
+            ...section.rows.map((row, rowIndex) => ({
+                type: section.title,
+                key: `${section.title}/${rowIndex}`,
+                section,
+                row,
+                rowIndex,
+            })),
+        ]);
+}
+
+function renderItem({ item: { type, section, row, rowIndex } }) {
+    if (type === 'header') {
+        return <SectionHeader title={section.title} detail={section.detail} action={section.action} />;
+    }
+    return (
+        <GroupCell isFirst={rowIndex === 0} isLast={rowIndex === section.rows.length - 1}>
+            {section.renderRow(row)}
+        </GroupCell>
+    );
+}
+
+/** A page of groups of any length. `sections` are `{ title, detail, action, rows, renderRow }`; empty ones are left out. */
+export function VirtualizedSections({ sections, header, emptyState }) {
+    const { insets, pagePadding } = useWindowLayout();
+    const items = useMemo(() => flattenSections(sections), [sections]);
+    return (
+        <FlashList
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={item => item.key}
+            getItemType={item => item.type}
+            maintainVisibleContentPosition={MAINTAIN_POSITION}
+            ListHeaderComponent={header}
+            ListEmptyComponent={emptyState}
+            contentContainerStyle={{ ...pagePadding, flexGrow: 1, paddingBottom: insets.bottom + SPACING.xl }}
+        />
+    );
+}

@@ -1,0 +1,41 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+
+/** Decides where the applications list scrolls. The list passes its scroll events to `trackScroll`. */
+export function useListScrollPosition({ items, viewKey, listMode, createdApplicationId }) {
+    const listRef = useRef(null);
+    const firstVisibleIndexRef = useRef(0);
+    useScrollToTop(listRef);
+
+    useLayoutEffect(() => {
+        firstVisibleIndexRef.current = 0;
+        listRef.current.scrollToTop({ animated: false });
+    }, [viewKey]);
+
+    // Row heights change with the mode, so the same offset would show other applications.
+    useLayoutEffect(() => {
+        if (firstVisibleIndexRef.current > 0) {
+            listRef.current.scrollToIndex({ index: firstVisibleIndexRef.current, animated: false });
+        }
+    }, [listMode]);
+
+    const scrollToApplication = useEffectEvent(applicationId => {
+        const index = items.findIndex(item => item.key === applicationId);
+        const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+        if (index <= startIndex || index >= endIndex) {
+            listRef.current.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+        }
+    });
+
+    useEffect(() => {
+        if (createdApplicationId) {
+            scrollToApplication(createdApplicationId);
+        }
+    }, [createdApplicationId]);
+
+    function trackScroll() {
+        firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
+    }
+
+    return { listRef, trackScroll };
+}

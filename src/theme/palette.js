@@ -1,0 +1,103 @@
+// Greys carry the layout, indigo marks actions and selection, and a tone marks a status or a notice.
+
+const light = {
+    colors: {
+        background: '#F4F5F7',
+        surface: '#FFFFFF',
+        surfaceVariant: '#EAECF0',
+        surfaceRaised: '#FFFFFF',
+        surfacePressed: '#F0F1F5',
+        outline: '#D0D5DD',
+        outlineVariant: '#E4E7EC',
+        onSurface: '#101828',
+        onSurfaceVariant: '#475467',
+        onSurfaceMuted: '#5D6B82',
+        primary: '#4F46E5',
+        onPrimary: '#FFFFFF',
+        primaryContainer: '#EEF2FF',
+        primaryMuted: '#C3C0F6',
+        primaryTint: '#E8E8F6',
+        error: '#B42318',
+        onError: '#FFFFFF',
+        inverseSurface: '#1D2939',
+        inverseOnSurface: '#FFFFFF',
+        inversePrimary: '#C7D2FE',
+        inverseError: '#FDA29B',
+        backdrop: 'rgba(16, 24, 40, 0.45)',
+    },
+    tones: {
+        info: { text: '#175CD3', background: '#EFF8FF', border: '#B2DDFF', dot: '#2E90FA' },
+        warning: { text: '#B54708', background: '#FFFAEB', border: '#FEDF89', dot: '#F79009' },
+        success: { text: '#067647', background: '#ECFDF3', border: '#ABEFC6', dot: '#17B26A' },
+        error: { text: '#B42318', background: '#FEF3F2', border: '#FECDCA', dot: '#F04438' },
+        neutral: { text: '#475467', background: '#EAECF0', border: '#EAECF0', dot: '#98A2B3' },
+    },
+    avatarTints: [
+        { text: '#42208A', background: '#ECE3FD' },
+        { text: '#0E6A68', background: '#DDF8F6' },
+        { text: '#7A4510', background: '#FDEFDF' },
+        { text: '#11683B', background: '#DFF9EA' },
+        { text: '#134E7C', background: '#E0F0FD' },
+        { text: '#232A86', background: '#E2E5FD' },
+        { text: '#80241A', background: '#FDE5E1' },
+        { text: '#821C5C', background: '#FCE4F3' },
+    ],
+    shadows: {
+        control: '0 1px 3px rgba(16, 24, 40, 0.14)',
+        floating: '0 6px 18px rgba(16, 24, 40, 0.2)',
+        accent: '0 6px 16px rgba(79, 70, 229, 0.35)',
+    },
+};
+
+const dark = {
+    colors: {
+        background: '#0C111D',
+        surface: '#161B26',
+        surfaceVariant: '#252B37',
+        surfaceRaised: '#3B4354',
+        surfacePressed: '#202632',
+        outline: '#3B4354',
+        outlineVariant: '#252B37',
+        onSurface: '#F5F5F6',
+        onSurfaceVariant: '#B4BBC8',
+        onSurfaceMuted: '#949CAD',
+        primary: '#A5B4FC',
+        onPrimary: '#14163A',
+        primaryContainer: '#252757',
+        primaryMuted: '#474F85',
+        primaryTint: '#1D2140',
+        error: '#FDA29B',
+        onError: '#4A1712',
+        inverseSurface: '#333B4C',
+        inverseOnSurface: '#F5F5F6',
+        inversePrimary: '#C7D2FE',
+        inverseError: '#FDA29B',
+        backdrop: 'rgba(0, 0, 0, 0.62)',
+    },
+    tones: {
+        info: { text: '#84CAFF', background: '#102A56', border: '#194185', dot: '#2E90FA' },
+        warning: { text: '#FEC84B', background: '#43260B', border: '#6B3D10', dot: '#F79009' },
+        success: { text: '#75E0A7', background: '#0A3524', border: '#085D3A', dot: '#17B26A' },
+        error: { text: '#FDA29B', background: '#4A1712', border: '#7A271A', dot: '#F04438' },
+        neutral: { text: '#B4BBC8', background: '#252B37', border: '#252B37', dot: '#6B7488' },
+    },
+    avatarTints: [
+        { text: '#CDB4FA', background: '#301D4F' },
+        { text: '#9BEDE6', background: '#17433F' },
+        { text: '#F6CE9F', background: '#48321B' },
+        { text: '#A2EDC2', background: '#1A432D' },
+        { text: '#A5D6F8', background: '#1B364B' },
+        { text: '#B9C1FB', background: '#232858' },
+        { text: '#F8B7AE', background: '#4B221D' },
+        { text: '#F6B2DC', background: '#481D39' },
+    ],
+    shadows: {
+        control: '0 1px 3px rgba(0, 0, 0, 0.4)',
+        floating: '0 6px 18px rgba(0, 0, 0, 0.5)',
+        accent: '0 6px 16px rgba(0, 0, 0, 0.5)',
+    },
+};
+
+export const PALETTES = { light, dark };
+
+export const STATUS_TONES = { applied: 'info', interview: 'warning', offer: 'success', declined: 'error' };
