@@ -22,3 +22,7 @@ export const SKIP_REASON_LABELS = {
     unreadable_date: 'Unreadable date',
     future_date: 'Date is in the future',
 };
+
+export function getStatusWordLabel({ key, text }) {
+    return key === '' ? 'No status' : text;
+}

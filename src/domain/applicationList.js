@@ -53,7 +53,7 @@ export function createListItems(sortedApplications) {
         const isFirst = header === null || !application.dateApplied.startsWith(header.month);
         if (isFirst) {
             const month = application.dateApplied.slice(0, 'yyyy-MM'.length);
-            header = { type: 'header', key: month, month, rowCount: 0 };
+            header = { type: 'header', key: month, month, rowCount: 0, isFirst: items.length === 0 };
             items.push(header);
         } else {
             items[items.length - 1].isLast = false;

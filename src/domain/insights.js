@@ -1,7 +1,7 @@
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { addCalendarDays, countDaysBetween, parseCalendarDate, toCalendarDate } from '../utils/dates';
 
-export const WEEK_COUNT = 8;
+const WEEK_COUNT = 8;
 const DAYS_PER_WEEK = 7;
 
 function countWithPastStatus(applications, statuses) {

@@ -1,12 +1,14 @@
+import { describeCollections } from '../../config/changeMessages';
 import { sortApplications } from '../../domain/applications';
 import { planImport } from '../../domain/csv/importPlan';
 import { sortLinks } from '../../domain/cvLinks';
 import { computeInsights } from '../../domain/insights';
+import { COLLECTION_NAMES } from '../../domain/recordSchemas';
 import { DocumentNotLoadedError } from '../../repository/errors';
 import { findById, indexById } from '../../utils/collections';
 import { selectToday } from '../slices/clockSlice';
 import { selectSpreadsheetImport } from '../slices/spreadsheetImportSlice';
-import { selectLoadStatuses } from '../slices/storageSlice';
+import { selectIsLoaded, selectLoadStatuses } from '../slices/storageSlice';
 import { createSelector } from './createSelector';
 
 export const selectApplications = state => state.applications;
@@ -22,11 +24,6 @@ export function selectLoadedDocument(state, documentName) {
     return state[documentName];
 }
 
-export const selectCollections = createSelector(
-    [selectApplications, selectReminders, selectCvLinks],
-    (applications, reminders, cvLinks) => ({ applications, reminders, cvLinks }),
-);
-
 export const selectSortedApplications = createSelector([selectApplications], sortApplications);
 export const selectApplicationsById = createSelector([selectApplications], indexById);
 export const selectSortedCvLinks = createSelector([selectCvLinks], sortLinks);
@@ -41,3 +38,9 @@ export const selectImportPlan = createSelector(
     (spreadsheetImport, applications, today) =>
         spreadsheetImport && planImport({ ...spreadsheetImport, applications, today }),
 );
+
+/** Describes what a restore or "Delete all data" would remove. */
+export function selectDataSummary(state) {
+    const isComplete = COLLECTION_NAMES.every(name => selectIsLoaded(state, name));
+    return describeCollections(state) + (isComplete ? '' : " (and the data that couldn't be loaded)");
+}

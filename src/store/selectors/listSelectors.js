@@ -66,8 +66,7 @@ export const selectSelectedIdSet = createSelector(
 );
 
 /** The selection that actions apply to. It leaves out rows that the segment, filter or search hides. */
-export const selectVisibleSelectedIds = createSelector(
+export const selectSelectedApplications = createSelector(
     [selectVisibleApplications, selectSelectedIdSet],
-    (applications, selectedIds) =>
-        applications.map(application => application.id).filter(id => selectedIds.has(id)),
+    (applications, selectedIds) => applications.filter(application => selectedIds.has(application.id)),
 );

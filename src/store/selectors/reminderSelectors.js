@@ -8,6 +8,7 @@ import {
 } from '../../domain/reminders';
 import { selectNow } from '../slices/clockSlice';
 import { selectNotificationStatus } from '../slices/notificationsSlice';
+import { selectIsLoaded } from '../slices/storageSlice';
 import { createSelector } from './createSelector';
 import { selectApplicationsById, selectReminders, selectSortedApplications } from './documentSelectors';
 
@@ -20,9 +21,11 @@ export const selectRemindersByPeriod = createSelector(
 );
 export const selectHasReminderToday = state => selectRemindersByPeriod(state).today.length > 0;
 
+/** Empty while the reminders are not loaded, because any application might have a pending one. */
 export const selectStaleApplications = createSelector(
-    [selectSortedApplications, selectLinkedReminders, selectNow],
-    findStaleApplications,
+    [selectSortedApplications, selectLinkedReminders, selectNow, state => selectIsLoaded(state, 'reminders')],
+    (applications, reminders, now, isLoaded) =>
+        isLoaded ? findStaleApplications(applications, reminders, now) : [],
 );
 
 // Later entries overwrite earlier ones, so the reversed order leaves each application's earliest reminder.

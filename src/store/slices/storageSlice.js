@@ -27,10 +27,12 @@ export const storageSlice = createSlice({
     },
     selectors: {
         selectLoadStatuses: storage => storage.loadStatuses,
+        selectIsLoaded: (storage, documentName) => storage.loadStatuses[documentName] === 'loaded',
         selectRecoveredNames: storage => storage.recoveredNames,
         selectIsHydrated: storage => !Object.values(storage.loadStatuses).includes('pending'),
     },
 });
 
 export const { recoveryNoticeDismissed } = storageSlice.actions;
-export const { selectLoadStatuses, selectRecoveredNames, selectIsHydrated } = storageSlice.selectors;
+export const { selectLoadStatuses, selectIsLoaded, selectRecoveredNames, selectIsHydrated } =
+    storageSlice.selectors;

@@ -1,13 +1,16 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, nanoid } from '@reduxjs/toolkit';
 import { documentsReplaced, documentsWritten } from '../actions';
 
-/** The visible toast, `{ message, isError, undoSnapshot }`, or null. It holds the one pending Undo. */
+/** The visible toast, `{ id, message, isError, undoSnapshot }`, or null. It holds the one pending Undo. */
 export const toastSlice = createSlice({
     name: 'toast',
     initialState: null,
     reducers: {
-        toastShown: (_, { payload: toast }) => toast,
-        toastDismissed: () => null,
+        toastShown: {
+            prepare: toast => ({ payload: { ...toast, id: nanoid() } }),
+            reducer: (_, { payload: toast }) => toast,
+        },
+        toastDismissed: (toast, { payload: toastId }) => (toast?.id === toastId ? null : toast),
     },
     extraReducers: builder => {
         builder.addMatcher(isAnyOf(documentsWritten, documentsReplaced), () => null);

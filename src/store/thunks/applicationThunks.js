@@ -76,12 +76,8 @@ function createStatusUpdater(status) {
     return (application, now) => changeStatus(application, status, now);
 }
 
-export function archiveApplications(applicationIds) {
-    return changeApplications(applicationIds, archiveApplication);
-}
-
-export function unarchiveApplications(applicationIds) {
-    return changeApplications(applicationIds, unarchiveApplication);
+export function setApplicationsArchived(applicationIds, isArchived) {
+    return changeApplications(applicationIds, isArchived ? archiveApplication : unarchiveApplication);
 }
 
 export function setApplicationsStatus(applicationIds, status) {

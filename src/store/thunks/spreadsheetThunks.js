@@ -41,7 +41,7 @@ function describeImport(applications) {
     return archivedCount > 0 ? `${summary}, ${formatNumber(archivedCount)} to Archived` : summary;
 }
 
-export function importSpreadsheet() {
+export function importApplications() {
     return commitWriteOrShowError(({ readDocument, state, now }) => {
         const plan = selectImportPlan(state);
         if (plan === null) {

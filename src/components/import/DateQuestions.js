@@ -1,0 +1,36 @@
+import { Switch } from 'react-native-paper';
+import { formatFullDate } from '../../utils/dateLabels';
+import { parseCalendarDate } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+import { Footnote, ListRow, OptionList, Section, SectionHeader } from '../common';
+
+const DATE_ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first' };
+
+export function DateOrderQuestion({ ambiguousDate, dateOrder, onSelect }) {
+    const options = Object.entries(DATE_ORDER_LABELS).map(([value, hint]) => ({
+        value,
+        hint,
+        label: formatFullDate(parseCalendarDate(ambiguousDate[value])),
+    }));
+    return (
+        <>
+            <SectionHeader title={`Which date is ${ambiguousDate.cell}?`} />
+            <OptionList options={options} selectedValue={dateOrder} onSelect={onSelect} />
+            <Footnote text="Your answer applies to the whole file." />
+        </>
+    );
+}
+
+export function InvalidDatesSwitch({ rowCount, isOn, onChange }) {
+    const title = "Use today's date";
+    return (
+        <Section title="Dates">
+            <ListRow
+                accessible={false}
+                title={title}
+                subtitle={`For ${formatCount(rowCount, 'row')} with a missing, unreadable or future date`}
+                trailing={<Switch accessibilityLabel={title} value={isOn} onValueChange={onChange} />}
+            />
+        </Section>
+    );
+}

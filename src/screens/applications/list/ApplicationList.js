@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { DeleteApplicationsDialog } from '../../../components/applications/DeleteApplicationsDialog';
+import { createSwipeGroup } from '../../../components/applications/SwipeableRow';
+import { ADD_BUTTON_CLEARANCE, SectionHeader } from '../../../components/common';
+import { ROUTES } from '../../../config/routeNames';
+import { useLeavingRows } from '../../../hooks/useLeavingRows';
+import { useListScrollPosition } from '../../../hooks/useListScrollPosition';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { selectListItems, selectViewKey } from '../../../store/selectors/listSelectors';
+import {
+    selectCreatedApplicationId,
+    selectIsSelecting,
+    selectionToggled,
+} from '../../../store/slices/applicationListSlice';
+import { selectListMode } from '../../../store/slices/preferencesSlice';
+import { deleteApplications, setApplicationsArchived } from '../../../store/thunks/applicationThunks';
+import { formatMonth } from '../../../utils/dateLabels';
+import { formatNumber } from '../../../utils/text';
+import { ApplicationListItem } from './ApplicationListItem';
+import { ListEmptyState } from './ListEmptyState';
+import { OtherSegmentMatches } from './OtherSegmentMatches';
+
+function useRowHandlers(onDelete) {
+    const dispatch = useDispatch();
+    const navigation = useNavigation();
+    return useMemo(
+        () => ({
+            onOpen: ({ id }) => navigation.navigate(ROUTES.applicationDetail, { applicationId: id }),
+            onChangeStatus: ({ id }) =>
+                navigation.navigate(ROUTES.applicationStatus, { applicationIds: [id] }),
+            onToggleArchive: ({ id, archived }) => dispatch(setApplicationsArchived([id], !archived)),
+            onToggleSelection: ({ id }) => dispatch(selectionToggled(id)),
+            onDelete,
+        }),
+        [dispatch, navigation, onDelete],
+    );
+}
+
+/** The matches in the other segment come first, where the keyboard does not cover them. */
+function EmptyList() {
+    return (
+        <>
+            <OtherSegmentMatches />
+            <ListEmptyState />
+        </>
+    );
+}
+
+export function ApplicationList({ header }) {
+    const dispatch = useDispatch();
+    const { pagePadding } = useWindowLayout();
+    const viewKey = useSelector(selectViewKey);
+    const listMode = useSelector(selectListMode);
+    const isSelecting = useSelector(selectIsSelecting);
+    const createdApplicationId = useSelector(selectCreatedApplicationId);
+    const items = useLeavingRows(useSelector(selectListItems), viewKey);
+    const { listRef, trackScroll } = useListScrollPosition({
+        items,
+        viewKey,
+        listMode,
+        createdApplicationId,
+    });
+    const [swipeGroup] = useState(createSwipeGroup);
+    const [applicationToDelete, setApplicationToDelete] = useState(null);
+    const handlers = useRowHandlers(setApplicationToDelete);
+
+    useEffect(() => swipeGroup.closeOpenRow(), [swipeGroup, isSelecting, listMode, viewKey]);
+
+    const renderItem = useCallback(
+        ({ item }) =>
+            item.type === 'header' ? (
+                <SectionHeader
+                    title={formatMonth(item.month)}
+                    detail={formatNumber(item.rowCount)}
+                    isTight={item.isFirst}
+                />
+            ) : (
+                <ApplicationListItem
+                    application={item.application}
+                    isFirst={item.isFirst}
+                    isLast={item.isLast}
+                    isLeaving={item.isLeaving}
+                    listMode={listMode}
+                    swipeGroup={swipeGroup}
+                    handlers={handlers}
+                />
+            ),
+        [handlers, listMode, swipeGroup],
+    );
+
+    // FlashList keeps the first visible key in position. A constant first key lets new rows appear at the
+    // top, and `viewKey` stops it from following a row into another segment, filter or search.
+    const getItemKey = (item, index) => (index === 0 ? 'top' : `${viewKey}/${item.key}`);
+
+    function handleScroll() {
+        trackScroll();
+        swipeGroup.closeOpenRow();
+    }
+
+    function confirmDelete() {
+        setApplicationToDelete(null);
+        dispatch(deleteApplications([applicationToDelete.id]));
+    }
+
+    const hasRows = items.length > 0;
+    return (
+        <>
+            <FlashList
+                ref={listRef}
+                testID="application-list"
+                data={items}
+                renderItem={renderItem}
+                keyExtractor={getItemKey}
+                getItemType={item => item.type}
+                ListHeaderComponent={header}
+                ListEmptyComponent={EmptyList}
+                ListFooterComponent={hasRows ? OtherSegmentMatches : null}
+                keyboardDismissMode="on-drag"
+                keyboardShouldPersistTaps="handled"
+                onScroll={handleScroll}
+                contentContainerStyle={{
+                    ...pagePadding,
+                    flexGrow: 1,
+                    paddingBottom: hasRows ? ADD_BUTTON_CLEARANCE : 0,
+                }}
+            />
+            {applicationToDelete && (
+                <DeleteApplicationsDialog
+                    applications={[applicationToDelete]}
+                    onConfirm={confirmDelete}
+                    onCancel={() => setApplicationToDelete(null)}
+                />
+            )}
+        </>
+    );
+}
