@@ -141,7 +141,7 @@ export function createNotificationScheduler() {
         openSettings,
         canScheduleExactAlarms,
         getScheduledIds: () => notifee.getTriggerNotificationIds(),
-        cancel: notificationId => notifee.cancelNotification(notificationId),
+        cancel: limitConcurrency(id => notifee.cancelNotification(id), MAX_CONCURRENT_CALL_COUNT),
         cancelAllNotifications: () => notifee.cancelAllNotifications(),
         openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     };

@@ -118,6 +118,17 @@ describeOnPlatform('android', () => {
         expect(scheduler.maxScheduledCount).toBe(400);
     });
 
+    test('keeps at most 8 native cancellations pending', async () => {
+        nativeModule.cancelAllNotificationsWithIds.mockReturnValue(new Promise(() => {}));
+
+        for (let index = 0; index < 400; index++) {
+            scheduler.cancel(`reminder-${index}`);
+        }
+        await flushPromises();
+
+        expect(nativeModule.cancelAllNotificationsWithIds).toHaveBeenCalledTimes(8);
+    });
+
     test('treats a blocked channel as denied', async () => {
         nativeModule.isChannelBlocked.mockImplementation(async channelId => channelId === 'reminders');
 

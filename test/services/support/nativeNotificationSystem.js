@@ -36,7 +36,7 @@ export function mockNativeNotificationSystem({ permission = 'granted', promptAns
         openAlarmPermissionSettings: jest.fn(async () => {}),
         openNotificationSettings: jest.fn(async () => {}),
         cancelNotification: id => cancelNotifications([id]),
-        cancelAllNotificationsWithIds: cancelNotifications,
+        cancelAllNotificationsWithIds: jest.fn(cancelNotifications),
         cancelAllNotifications: () =>
             cancelNotifications([...pendingNotifications.keys(), ...displayedNotifications.keys()]),
         createTriggerNotification: jest.fn(async (notification, trigger) => {
