@@ -138,3 +138,8 @@ strong {
     border-color: currentColor;
     font-family: Inter-SemiBold;
 }
+
+/* Without this the browser scrolls the page before a drag can start. */
+[data-testid='drag-handle'] {
+    touch-action: none !important;
+}

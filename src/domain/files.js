@@ -1,4 +1,5 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
@@ -11,6 +12,11 @@ export class FileError extends Error {
         this.code = code;
         this.details = details;
     }
+}
+
+/** The time keeps names unique, because Android can leave the tail of a longer file that is overwritten. */
+export function createFileName(contentName, now, extension) {
+    return `offerbound-${contentName}-${lightFormat(now, 'yyyy-MM-dd-HHmmss')}.${extension}`;
 }
 
 /** Decodes `bytes` as strict UTF-8, without a leading byte order mark. */

@@ -73,3 +73,10 @@ export function createCvLinkFormSchema() {
         url: v.pipe(createOptionalUrlSchema(MAX_LENGTHS.url), v.nonEmpty('Enter a URL')),
     });
 }
+
+/** Returns the cleaned `values`, and `errors` with the first message of each invalid field. */
+export function validateForm(schema, input) {
+    const { output, issues = [] } = v.safeParse(schema, input, { abortPipeEarly: true });
+    const errorEntries = issues.map(({ path, type, message }) => [path[0].key, { type, message }]);
+    return { values: output, errors: Object.fromEntries(errorEntries) };
+}

@@ -5,7 +5,12 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 export function useListScrollPosition({ items, viewKey, listMode, createdApplicationId }) {
     const listRef = useRef(null);
     const firstVisibleIndexRef = useRef(0);
-    useScrollToTop(listRef);
+    // FlashList's own animated `scrollToTop` stops when it meets a row that it has not measured.
+    function scrollToTop() {
+        const list = listRef.current;
+        list.scrollToIndex({ index: 0, animated: true, viewOffset: -list.getFirstItemOffset() });
+    }
+    useScrollToTop(useRef({ scrollToTop }));
 
     useLayoutEffect(() => {
         firstVisibleIndexRef.current = 0;

@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { validateForm } from '../domain/formSchemas';
 
 /**
  * The state of a FormSheet. Save validates against `createSchema(now)`, dispatches `createWrite(values)`
@@ -18,7 +18,7 @@ export function useSheetForm({ defaultValues, createSchema, createWrite }) {
     const hasWriteStartedRef = useRef(false);
     const form = useForm({
         defaultValues,
-        resolver: (...resolverArguments) => valibotResolver(createSchema(new Date()))(...resolverArguments),
+        resolver: values => validateForm(createSchema(new Date()), values),
     });
 
     // Closing after the render lets the sheet see that nothing is unsaved.

@@ -1,30 +1,21 @@
-import { Feather } from '@react-native-vector-icons/feather/static';
 import { createContext, useContext } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { PALETTES } from './palette';
 
-function createTheme(colorScheme, paperBaseTheme) {
-    const palette = PALETTES[colorScheme];
-    const paperTheme = { ...paperBaseTheme, colors: { ...paperBaseTheme.colors, ...palette.colors } };
-    return { ...palette, colorScheme, paperTheme };
-}
-
-const THEMES = { light: createTheme('light', MD3LightTheme), dark: createTheme('dark', MD3DarkTheme) };
-const PAPER_SETTINGS = { icon: props => <Feather {...props} /> };
+const THEMES = {
+    light: { ...PALETTES.light, colorScheme: 'light' },
+    dark: { ...PALETTES.dark, colorScheme: 'dark' },
+};
 
 const ThemeContext = createContext(THEMES.light);
 
 /** Follows the system's light or dark appearance. */
 export function ThemeProvider({ children }) {
     const isDark = useColorScheme() === 'dark';
-    const theme = isDark ? THEMES.dark : THEMES.light;
     return (
-        <ThemeContext value={theme}>
+        <ThemeContext value={isDark ? THEMES.dark : THEMES.light}>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <PaperProvider theme={theme.paperTheme} settings={PAPER_SETTINGS}>
-                {children}
-            </PaperProvider>
+            {children}
         </ThemeContext>
     );
 }

@@ -74,14 +74,17 @@ export function joinWithDots(parts) {
     return parts.map(part => (RIGHT_TO_LEFT_PATTERN.test(part) ? `\u200E${part}\u200E` : part)).join(' · ');
 }
 
+function hasLetterCase(character) {
+    return character.toLowerCase() !== character.toUpperCase();
+}
+
 /** Returns the first character of each of the first two words, ignoring leading punctuation. */
 export function getInitials(name) {
     const words = name
         .split(/\s+/)
         .map(word => word.replace(LEADING_PUNCTUATION_PATTERN, ''))
         .filter(Boolean);
-    return (words.length > 0 ? words.slice(0, 2) : [name])
-        .map(word => [...word][0])
-        .join('')
-        .toUpperCase();
+    const [first = name.charAt(0), second = ''] = words.slice(0, 2).map(word => [...word][0].toUpperCase());
+    // Scripts without letter case, and emoji, do not form initials.
+    return hasLetterCase(first) && hasLetterCase(second) ? first + second : first;
 }

@@ -1,11 +1,12 @@
 import { Pressable } from 'react-native-gesture-handler';
 import { ARCHIVE_REASON_LABELS, STATUS_LABELS } from '../../config/labels';
 import { SPACING, createStyleHook } from '../../theme';
+import { getAccessibilityActionProps } from '../../utils/accessibilityActions';
 import { formatFullDate } from '../../utils/dateLabels';
 import { parseCalendarDate } from '../../utils/dates';
 import { CompactRowContent } from './CompactRowContent';
 import { FullRowContent } from './FullRowContent';
-import { SelectionMark } from './SelectionMark';
+import { StatusChipTarget } from './StatusChipTarget';
 import { SwipeableRow } from './SwipeableRow';
 
 const LONG_PRESS_DELAY_MS = 400;
@@ -74,10 +75,7 @@ export function ApplicationRow({
                 accessibilityRole="button"
                 accessibilityLabel={describeRow(application, reminderTime, canAlert)}
                 accessibilityState={{ selected: isSelected }}
-                accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                    actions.find(action => action.name === nativeEvent.actionName)?.onPress()
-                }
+                {...getAccessibilityActionProps(actions)}
                 delayLongPress={LONG_PRESS_DELAY_MS}
                 onPress={handlePress}
                 onLongPress={toggleSelection}
@@ -87,24 +85,21 @@ export function ApplicationRow({
                     isSelected && styles.selectedRow,
                 ]}
             >
-                {isSelecting && <SelectionMark isSelected={isSelected} />}
                 <RowContent
                     application={application}
                     reminderTime={reminderTime}
                     canAlert={canAlert}
                     isSelecting={isSelecting}
-                    onStatusPress={isSelecting ? toggleSelection : changeStatus}
+                    isSelected={isSelected}
                 />
             </Pressable>
+            {!isSelecting && <StatusChipTarget title={application.title} onPress={changeStatus} />}
         </SwipeableRow>
     );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
     row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 10,
         paddingHorizontal: SPACING.row,
         backgroundColor: colors.surface,
     },

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../../theme';
-import { AppText } from '../common';
-import { StatusChipButton } from './StatusChipButton';
+import { STATUS_LABELS } from '../../config/labels';
+import { SIZES, SPACING, STATUS_TONES } from '../../theme';
+import { AppText, SelectionMark, ToneChip } from '../common';
 
-export function CompactRowContent({ application: { title, company, status }, onStatusPress }) {
+export function CompactRowContent({ application: { title, company, status }, isSelecting, isSelected }) {
     // The shorter text keeps its width up to a share of the line, and the longer one takes the rest.
     const isTitleLonger = title.length >= company.length;
     return (
         <View style={styles.row}>
+            {isSelecting && <SelectionMark isSelected={isSelected} />}
             <View style={styles.line}>
                 <AppText
                     weight="medium"
@@ -32,13 +33,13 @@ export function CompactRowContent({ application: { title, company, status }, onS
                     </AppText>
                 </View>
             </View>
-            <StatusChipButton status={status} onPress={onStatusPress} />
+            <ToneChip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} hasDot />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flex: 1, minHeight: SIZES.control, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    row: { minHeight: SIZES.control, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
     title: { fontSize: 14, lineHeight: 18 },
     company: { flexDirection: 'row', gap: 5 },

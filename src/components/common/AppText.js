@@ -26,10 +26,11 @@ export function AppText({
         <Text
             maxFontSizeMultiplier={isDense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
             style={[
+                styles.text,
                 styles[variant],
                 styles[weight],
                 tone ? toneStyles[tone] : colorStyles[color],
-                isCentered ? styles.centered : styles.leftAligned,
+                isCentered && styles.centered,
                 isTabular && styles.tabular,
                 style,
             ]}
@@ -49,7 +50,7 @@ const useStyles = createStyleHook(() => ({
     ...TEXT_VARIANTS,
     ...mapValues(FONT_FAMILIES, fontFamily => ({ fontFamily })),
     // The default alignment would move right-to-left values to the far edge of their row.
-    leftAligned: { textAlign: 'left' },
+    text: { flexShrink: 0, textAlign: 'left' },
     centered: { textAlign: 'center' },
     tabular: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { RADII, SPACING, createStyleHook, useTheme } from '../../theme';
 import { AppText } from './AppText';
-import { useDialogRegistration } from './DialogHost';
+import { DialogPortal } from './DialogHost';
 import { FormScrollView } from './FormScrollView';
 import { Icon } from './Icon';
 import { Overlay } from './Overlay';
@@ -15,22 +14,18 @@ import { Overlay } from './Overlay';
 const DIALOG_PADDING = 20;
 const FADE_DURATION_MS = 150;
 
-/**
- * Open for as long as it is mounted. Its content scrolls, and `buttons` stay above the keyboard.
- * Paper's own dialog cannot do that on iOS, where its inner surface ignores `flexShrink`.
- */
+/** Open for as long as it is mounted. Its content scrolls, and `buttons` stay above the keyboard. */
 export function Dialog({ icon, tone = 'error', title, message, buttons, onDismiss, children }) {
     const styles = useStyles();
     const { tones } = useTheme();
     const { insets } = useWindowLayout();
     const opacity = useSharedValue(0);
-    useDialogRegistration();
     useAnnouncement(title);
     useAndroidBack(true, onDismiss);
     useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity]);
 
     return (
-        <Portal>
+        <DialogPortal>
             <Animated.View onAccessibilityEscape={onDismiss} style={[StyleSheet.absoluteFill, { opacity }]}>
                 <Overlay justifyContent="center" onBackdropPress={onDismiss}>
                     <View
@@ -59,7 +54,7 @@ export function Dialog({ icon, tone = 'error', title, message, buttons, onDismis
                     </View>
                 </Overlay>
             </Animated.View>
-        </Portal>
+        </DialogPortal>
     );
 }
 

@@ -1,29 +1,32 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { Fragment, createContext, useContext, useId, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
-const DialogCountContext = createContext(null);
+const DialogsContext = createContext(null);
 
 /** Draws the dialogs of its descendants above them, and hides them from screen readers meanwhile. */
 export function DialogHost({ children }) {
-    const [dialogCount, setDialogCount] = useState(0);
+    const [dialogs, setDialogs] = useState([]);
     return (
-        <DialogCountContext value={setDialogCount}>
-            <Portal.Host>
-                <View aria-hidden={dialogCount > 0} collapsable={false} style={styles.content}>
-                    {children}
-                </View>
-            </Portal.Host>
-        </DialogCountContext>
+        <DialogsContext value={setDialogs}>
+            <View aria-hidden={dialogs.length > 0} collapsable={false} style={styles.content}>
+                {children}
+            </View>
+            {dialogs.map(({ id, content }) => (
+                <Fragment key={id}>{content}</Fragment>
+            ))}
+        </DialogsContext>
     );
 }
 
-export function useDialogRegistration() {
-    const setDialogCount = useContext(DialogCountContext);
-    useEffect(() => {
-        setDialogCount(count => count + 1);
-        return () => setDialogCount(count => count - 1);
-    }, [setDialogCount]);
+/** Renders `children` in the nearest DialogHost. */
+export function DialogPortal({ children }) {
+    const id = useId();
+    const setDialogs = useContext(DialogsContext);
+    useLayoutEffect(() => {
+        setDialogs(dialogs => [...dialogs, { id, content: children }]);
+        return () => setDialogs(dialogs => dialogs.filter(dialog => dialog.id !== id));
+    }, [children, id, setDialogs]);
+    return null;
 }
 
 const styles = StyleSheet.create({

@@ -32,7 +32,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     bottomSpacer: { flexGrow: 3 },
     iconFrame: { marginBottom: 20, padding: 13, borderRadius: 32, backgroundColor: colors.primaryTint },
     iconTile: { padding: 20, borderRadius: 20, backgroundColor: colors.surface },
-    text: { maxWidth: 320 },
+    text: { maxWidth: 304 },
     message: { marginTop: 6, fontSize: 14, lineHeight: 20 },
     actions: { alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.lg },
 }));

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { RADII, SPACING, createStyleHook } from '../../theme';
 
 /** One row's share of a group's outline, so that virtualised lists can draw groups too. */
-export function GroupCell({ isFirst, isLast, children }) {
+export function GroupCell({ isFirst, isLast, style, children }) {
     const styles = useStyles();
     return (
-        <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+        <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell, style]}>
             {children}
             {!isFirst && <View style={styles.separator} />}
         </View>

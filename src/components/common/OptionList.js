@@ -1,7 +1,7 @@
 import { createStyleHook } from '../../theme';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Section } from './Section';
+import { SelectionMark } from './SelectionMark';
 import { ToneDot } from './ToneDot';
 
 /** A single choice in a sheet. `options` are `{ value, label, tone, subtitle, hint }`. */
@@ -23,7 +23,7 @@ export function OptionList({ options, selectedValue, onSelect }) {
                         subtitle={subtitle}
                         value={hint}
                         leading={tone && <ToneDot tone={tone} style={styles.dot} />}
-                        trailing={isSelected && <Icon name="check" color="primary" />}
+                        trailing={<SelectionMark isSelected={isSelected} />}
                         onPress={() => onSelect(value)}
                         style={isSelected && styles.selectedRow}
                     />

@@ -34,6 +34,7 @@ export { Section } from './Section';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField } from './SelectField';
+export { SelectionMark } from './SelectionMark';
 export { StackHeader } from './StackHeader';
 export { TabHeader } from './TabHeader';
 export { TextButton } from './TextButton';

@@ -1,33 +1,36 @@
-import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import { Pressable, View } from 'react-native';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { CV_LINK_TYPE_ICONS } from '../../config/labels';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { RADII, SIZES, SPACING, createStyleHook } from '../../theme';
-import { AppText, Icon, IconButton, PressableArea } from '../common';
+import { getAccessibilityActionProps } from '../../utils/accessibilityActions';
+import { AppText, GroupCell, Icon, IconButton, PressableArea } from '../common';
 
-/** `onMoveUp` and `onMoveDown` are null at the ends of the list. */
-export function CvLinkRow({ link, onOpen, onCopy, onOpenMenu, onMoveUp, onMoveDown }) {
+export function CvLinkRow({ link, isFirst, isLast, onOpen, onCopy, onOpenMenu, onMoveBy }) {
     const styles = useStyles();
     const { isNarrow } = useWindowLayout();
+    const startDrag = useReorderableDrag();
+    const isDragged = useIsActive();
     const actions = [
-        { name: 'copy', label: 'Copy link', run: onCopy },
-        { name: 'moveUp', label: 'Move up', run: onMoveUp },
-        { name: 'moveDown', label: 'Move down', run: onMoveDown },
-    ].filter(action => action.run);
+        { name: 'copy', label: 'Copy link', onPress: onCopy },
+        !isFirst && { name: 'moveUp', label: 'Move up', onPress: () => onMoveBy(-1) },
+        !isLast && { name: 'moveDown', label: 'Move down', onPress: () => onMoveBy(1) },
+    ].filter(Boolean);
     return (
-        <View style={styles.row}>
-            <Sortable.Handle style={styles.handle}>
-                <View testID="drag-handle">
-                    <Icon name="menu" color="onSurfaceMuted" />
-                </View>
-            </Sortable.Handle>
+        <GroupCell isFirst={isFirst} isLast={isLast} style={[styles.row, isDragged && styles.draggedRow]}>
+            <Pressable
+                testID="drag-handle"
+                aria-hidden
+                accessible={false}
+                onPressIn={startDrag}
+                style={styles.handle}
+            >
+                <Icon name="menu" color={isDragged ? 'primary' : 'onSurfaceMuted'} />
+            </Pressable>
             <PressableArea
                 role="link"
                 aria-label={`${link.label}, ${link.url}`}
-                accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-                onAccessibilityAction={({ nativeEvent }) =>
-                    actions.find(action => action.name === nativeEvent.actionName)?.run()
-                }
+                {...getAccessibilityActionProps(actions)}
                 onPress={onOpen}
                 onLongPress={onCopy}
                 style={styles.link}
@@ -58,12 +61,13 @@ export function CvLinkRow({ link, onOpen, onCopy, onOpenMenu, onMoveUp, onMoveDo
                 color="onSurfaceVariant"
                 onPress={onOpenMenu}
             />
-        </View>
+        </GroupCell>
     );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, shadows }) => ({
     row: { flexDirection: 'row', alignItems: 'center' },
+    draggedRow: { boxShadow: shadows.floating },
     handle: { width: SIZES.touchTarget, minHeight: 64, alignItems: 'center', justifyContent: 'center' },
     link: {
         flex: 1,

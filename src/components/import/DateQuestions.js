@@ -1,4 +1,5 @@
-import { Switch } from 'react-native-paper';
+import { Switch } from 'react-native';
+import { useTheme } from '../../theme';
 import { formatFullDate } from '../../utils/dateLabels';
 import { parseCalendarDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
@@ -22,6 +23,7 @@ export function DateOrderQuestion({ ambiguousDate, dateOrder, onSelect }) {
 }
 
 export function InvalidDatesSwitch({ rowCount, isOn, onChange }) {
+    const { colors, tones } = useTheme();
     const title = "Use today's date";
     return (
         <Section title="Dates">
@@ -29,7 +31,16 @@ export function InvalidDatesSwitch({ rowCount, isOn, onChange }) {
                 accessible={false}
                 title={title}
                 subtitle={`For ${formatCount(rowCount, 'row')} with a missing, unreadable or future date`}
-                trailing={<Switch accessibilityLabel={title} value={isOn} onValueChange={onChange} />}
+                trailing={
+                    <Switch
+                        accessibilityLabel={title}
+                        value={isOn}
+                        onValueChange={onChange}
+                        thumbColor={colors.surface}
+                        trackColor={{ false: tones.neutral.dot, true: colors.primary }}
+                        ios_backgroundColor={tones.neutral.dot}
+                    />
+                }
             />
         </Section>
     );

@@ -34,7 +34,7 @@ export function WeeklyChart({ weeks }) {
                             isCentered
                             isTabular
                             numberOfLines={1}
-                            style={styles.count}
+                            adjustsFontSizeToFit
                         >
                             {week.count}
                         </AppText>
@@ -66,11 +66,10 @@ export function WeeklyChart({ weeks }) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-    chart: { gap: 6, paddingHorizontal: SPACING.row, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
-    columns: { minHeight: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+    chart: { gap: 6, paddingHorizontal: 10, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+    columns: { minHeight: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
     column: { flex: 1 },
-    count: { marginHorizontal: -SPACING.sm },
-    bar: { borderRadius: 6, backgroundColor: colors.primaryMuted },
+    bar: { marginHorizontal: SPACING.xs, borderRadius: 6, backgroundColor: colors.primaryMuted },
     currentBar: { backgroundColor: colors.primary },
-    axis: { flexDirection: 'row', justifyContent: 'space-between' },
+    axis: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { LIST_MODE_LABELS } from '../../config/labels';
 import { LIST_MODES } from '../../domain/constants';
-import { RADII, SPACING, createStyleHook, useTheme } from '../../theme';
+import { RADII, SIZES, SPACING, createStyleHook, useTheme } from '../../theme';
 import { AppText, PressableArea } from '../common';
 
 function TextLine({ width, color }) {
@@ -78,7 +78,7 @@ const useStyles = createStyleHook(({ colors }) => ({
         paddingHorizontal: SPACING.row,
         paddingVertical: SPACING.md,
     },
-    option: { flex: 1, gap: 6 },
+    option: { flex: 1, minHeight: SIZES.touchTarget, gap: 6 },
     picture: {
         height: 88,
         justifyContent: 'space-between',

@@ -4,7 +4,7 @@ import { foldText } from '../../utils/text';
  * Matches text that a spreadsheet would run as a formula, which the export prefixes with an apostrophe.
  * Text that has such a prefix already matches too, so that removing one apostrophe is exact.
  */
-export const FORMULA_PATTERN = /^'*[=+\-@]/;
+export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 const PLACEHOLDER_PATTERN = /^(?:|#?n\/?a|null|none|nan|nil|[-–—?]+)$/i;
 // ASCII punctuation, typographic punctuation, symbols and emoji.

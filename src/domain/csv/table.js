@@ -10,6 +10,16 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_TEXT_LENGTH = 100_000;
 
+/** papaparse reads a quote as text when a space precedes it, as in `a, "b, c"`, so that space is removed. */
+function parseCsv(text, delimiter, options) {
+    const paddedQuotedCellPattern = new RegExp(`(^|[\n${delimiter}]) *((?:"[^"]*")+)`, 'g');
+    return Papa.parse(text.replace(paddedQuotedCellPattern, '$1$2'), {
+        delimiter,
+        newline: '\n',
+        ...options,
+    });
+}
+
 function countFilledCells(cells) {
     return cells.filter(cell => !isBlank(cell)).length;
 }
@@ -30,7 +40,7 @@ function findFirstWideRow(rows) {
 }
 
 function evaluateDelimiter(sampleText, delimiter) {
-    const rows = Papa.parse(sampleText, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT }).data;
+    const rows = parseCsv(sampleText, delimiter, { preview: SAMPLE_ROW_COUNT }).data;
     const knownHeaderCounts = rows.map(countKnownHeaders);
     const knownHeaderCount = Math.max(0, ...knownHeaderCounts);
     const headerIndex =
@@ -59,9 +69,7 @@ function detectLayout(text) {
 function parseRows(text, { delimiter, headerIndex }) {
     const rows = [];
     let rowNumber = 0;
-    Papa.parse(text, {
-        delimiter,
-        newline: '\n',
+    parseCsv(text, delimiter, {
         step: ({ data: cells, errors }) => {
             rowNumber += 1;
             // An unbalanced quote makes the parser read the following rows as one cell.
@@ -83,7 +91,7 @@ function parseRows(text, { delimiter, headerIndex }) {
 
 /** Parses a CSV file into `{ headers, rows: [{ rowNumber, cells }] }`, or throws a FileError. */
 export function parseTable(bytes) {
-    const text = normalizeLineEndings(decodeText(bytes));
+    const text = normalizeLineEndings(decodeText(bytes)).trimEnd();
     const [headerRow, ...bodyRows] = parseRows(text, detectLayout(text));
     // Joined exports repeat their header.
     const rows = bodyRows.filter(row =>

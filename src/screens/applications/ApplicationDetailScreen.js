@@ -35,7 +35,7 @@ import { getDisplayHost } from '../../utils/urls';
 import { StorageBanners } from '../common/StorageBanners';
 import { AlertProblemBanner } from '../reminders/AlertProblemBanner';
 
-function ApplicationDetail({ application, navigation }) {
+function ApplicationDetail({ application, navigation, onScroll }) {
     const { id: applicationId, postingUrl, notes, archivedReason } = application;
     const dispatch = useDispatch();
     const openUrl = useOpenUrl();
@@ -43,7 +43,7 @@ function ApplicationDetail({ application, navigation }) {
     const areRemindersLoaded = useSelector(state => selectIsLoaded(state, 'reminders'));
     const reminderEntries = useSelector(state => selectReminderEntries(state, applicationId));
     return (
-        <PageScrollView>
+        <PageScrollView onScroll={onScroll} scrollEventThrottle={16}>
             <ApplicationSummary
                 application={application}
                 today={today}
@@ -94,6 +94,7 @@ export function ApplicationDetailScreen({ navigation, route }) {
     const dispatch = useDispatch();
     const application = useSelector(state => selectApplication(state, applicationId));
     const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+    const [isScrolled, setIsScrolled] = useState(false);
 
     function confirmDelete() {
         setIsConfirmingDelete(false);
@@ -132,8 +133,12 @@ export function ApplicationDetailScreen({ navigation, route }) {
         </Columns>
     );
     return (
-        <Page header={header} hasHeaderBorder={false} footer={footer}>
-            <ApplicationDetail application={application} navigation={navigation} />
+        <Page header={header} hasHeaderBorder={isScrolled} footer={footer}>
+            <ApplicationDetail
+                application={application}
+                navigation={navigation}
+                onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+            />
             {isConfirmingDelete && (
                 <DeleteApplicationsDialog
                     applications={[application]}

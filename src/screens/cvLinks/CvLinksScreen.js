@@ -1,21 +1,18 @@
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-    ADD_BUTTON_CLEARANCE,
     Button,
     EmptyState,
-    Footnote,
     Page,
+    PageScrollView,
     SectionHeader,
     TabHeader,
     TextButton,
 } from '../../components/common';
-import { SortableLinks } from '../../components/cvLinks/SortableLinks';
+import { ReorderableLinks } from '../../components/cvLinks/ReorderableLinks';
 import { ROUTES } from '../../config/routeNames';
 import { formatLinksAsText } from '../../domain/cvLinks';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../hooks/useServices';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectSortedCvLinks } from '../../store/selectors/documentSelectors';
 import { selectIsLoaded } from '../../store/slices/storageSlice';
 import { toastShown } from '../../store/slices/toastSlice';
@@ -43,9 +40,7 @@ function CvLinksEmptyState({ onAdd }) {
 export function CvLinksScreen({ navigation }) {
     const dispatch = useDispatch();
     const { clipboard } = useServices();
-    const { pagePadding } = useWindowLayout();
     const openUrl = useOpenUrl();
-    const scrollViewRef = useAnimatedRef();
     const links = useSelector(selectSortedCvLinks);
     const hasLinks = links.length > 0;
 
@@ -68,34 +63,34 @@ export function CvLinksScreen({ navigation }) {
             )}
         </TabHeader>
     );
+    if (!hasLinks) {
+        return (
+            <Page header={header}>
+                <PageScrollView>
+                    <StorageBanners ownDocumentName="cvLinks" />
+                    <CvLinksEmptyState onAdd={openForm} />
+                </PageScrollView>
+            </Page>
+        );
+    }
+
+    const listHeader = (
+        <>
+            <StorageBanners />
+            <SectionHeader title="Your links" detail={links.length} />
+        </>
+    );
     return (
         <Page header={header}>
-            <Animated.ScrollView
-                ref={scrollViewRef}
-                contentContainerStyle={[
-                    pagePadding,
-                    hasLinks ? { paddingBottom: ADD_BUTTON_CLEARANCE } : { flexGrow: 1 },
-                ]}
-            >
-                <StorageBanners ownDocumentName="cvLinks" />
-                {hasLinks ? (
-                    <>
-                        <SectionHeader title="Your links" detail={links.length} />
-                        <SortableLinks
-                            links={links}
-                            scrollViewRef={scrollViewRef}
-                            onOpen={link => openUrl(link.url)}
-                            onCopy={link => copyText(link.url, 'Link copied')}
-                            onOpenMenu={link => navigation.navigate(ROUTES.cvLinkMenu, { link })}
-                            onMove={(link, targetIndex) => dispatch(moveCvLink(link.id, targetIndex))}
-                        />
-                        <Footnote text="Tap to open. Hold to copy. Drag the handle to reorder." />
-                    </>
-                ) : (
-                    <CvLinksEmptyState onAdd={openForm} />
-                )}
-            </Animated.ScrollView>
-            {hasLinks && <ToastAwareAddButton label="Add link" onPress={openForm} />}
+            <ReorderableLinks
+                links={links}
+                header={listHeader}
+                onOpen={link => openUrl(link.url)}
+                onCopy={link => copyText(link.url, 'Link copied')}
+                onOpenMenu={link => navigation.navigate(ROUTES.cvLinkMenu, { link })}
+                onMove={(link, targetIndex) => dispatch(moveCvLink(link.id, targetIndex))}
+            />
+            <ToastAwareAddButton label="Add link" onPress={openForm} />
         </Page>
     );
 }

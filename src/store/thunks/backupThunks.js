@@ -1,7 +1,7 @@
 import { parseBackup, serializeBackup } from '../../domain/backup';
+import { createFileName } from '../../domain/files';
 import { DOCUMENT_NAMES } from '../../domain/recordSchemas';
 import { DocumentNotLoadedError } from '../../repository/errors';
-import { toCalendarDate } from '../../utils/dates';
 import { documentsReplaced } from '../actions';
 import { selectLoadedDocument } from '../selectors/documentSelectors';
 import { selectLoadStatuses } from '../slices/storageSlice';
@@ -18,7 +18,7 @@ export function saveBackup() {
             const recovery = await repository.readRecovery();
             return serializeBackup({ documents: Object.fromEntries(entries), recovery, createdAt });
         });
-        const fileName = `offerbound-backup-${toCalendarDate(createdAt)}.json`;
+        const fileName = createFileName('backup', createdAt, 'json');
         if (await files.saveFile({ fileName, mimeType: 'application/json', text })) {
             dispatch(toastShown({ message: 'Backup saved' }));
             await dispatch(updatePreferences({ lastBackupAt: createdAt }));

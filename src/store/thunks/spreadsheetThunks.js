@@ -2,10 +2,10 @@ import uuid from 'react-native-uuid';
 import { createApplication, sortApplications } from '../../domain/applications';
 import { serializeCsv } from '../../domain/csv/export';
 import { parseTable } from '../../domain/csv/table';
+import { createFileName } from '../../domain/files';
 import { formatCount, formatNumber } from '../../utils/text';
 import { selectImportPlan, selectLoadedDocument } from '../selectors/documentSelectors';
 import { queryChanged } from '../slices/applicationListSlice';
-import { selectToday } from '../slices/clockSlice';
 import { importClosed, importOpened } from '../slices/spreadsheetImportSlice';
 import { toastShown } from '../slices/toastSlice';
 import { commitWriteOrShowError } from './commitWrite';
@@ -15,7 +15,7 @@ export function exportSpreadsheet() {
     return async (dispatch, getState, { files, writeQueue }) => {
         const applications = await writeQueue.enqueue(() => selectLoadedDocument(getState(), 'applications'));
         const text = serializeCsv(sortApplications(applications));
-        const fileName = `offerbound-applications-${selectToday(getState())}.csv`;
+        const fileName = createFileName('applications', new Date(), 'csv');
         if (await files.saveFile({ fileName, mimeType: 'text/csv', text })) {
             dispatch(toastShown({ message: `${formatCount(applications.length, 'application')} exported` }));
         }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { RADII, createStyleHook } from '../../theme';
-import { Icon } from '../common';
+import { Icon } from './Icon';
 
 export function SelectionMark({ isSelected }) {
     const styles = useStyles();
