@@ -73,5 +73,8 @@ module.exports = [
         languageOptions: { globals: globals.node },
     },
     { files: ['dev/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
-    { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+    {
+        files: ['test/**'],
+        languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
+    },
 ];

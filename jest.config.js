@@ -16,6 +16,7 @@ function createProject(platform, testPathIgnorePatterns = []) {
         preset: '@react-native/jest-preset',
         haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
         resolver: 'react-native-reanimated/jest/resolver',
+        testEnvironment: '<rootDir>/test/support/environment.js',
         testMatch: ['<rootDir>/test/**/*.test.js'],
         testPathIgnorePatterns,
         transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
@@ -25,7 +26,7 @@ function createProject(platform, testPathIgnorePatterns = []) {
 }
 
 // These directories test code that imports nothing from React Native, so one platform covers them.
-const PLATFORM_INDEPENDENT_TESTS = ['<rootDir>/test/(domain|native|repository|store|utils)/'];
+const PLATFORM_INDEPENDENT_TESTS = ['<rootDir>/test/(domain|native|repository|store|theme|utils)/'];
 
 module.exports = {
     projects: [createProject('ios'), createProject('android', PLATFORM_INDEPENDENT_TESTS)],

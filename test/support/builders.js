@@ -4,17 +4,25 @@ function createRecordId(prefix) {
     return `${prefix}-${String(nextRecordNumber++).padStart(6, '0')}`;
 }
 
+/** The values of the application form. */
+export function buildApplicationFields(overrides) {
+    return {
+        title: 'Backend Developer',
+        company: 'Northwind',
+        dateApplied: '2027-01-05',
+        status: 'applied',
+        postingUrl: '',
+        notes: '',
+        ...overrides,
+    };
+}
+
 /** `archived` and `statusHistory` follow from `archivedReason` and `status` unless overridden. */
 export function buildApplication(overrides = {}) {
     const { status = 'applied', archivedReason = null, createdAt = '2027-01-05T10:00:00.000Z' } = overrides;
     return {
         id: createRecordId('application'),
-        title: 'Backend Developer',
-        company: 'Northwind',
-        dateApplied: '2027-01-05',
-        status,
-        postingUrl: '',
-        notes: '',
+        ...buildApplicationFields(),
         archived: archivedReason !== null,
         archivedReason,
         statusHistory: [{ status, changedAt: createdAt }],
