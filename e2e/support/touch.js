@@ -1,0 +1,45 @@
+const MOVE_STEP_COUNT = 12;
+const LONG_PRESS_MS = 800;
+
+function waitForFrame(page) {
+    return page.evaluate(() => new Promise(resolve => requestAnimationFrame(resolve)));
+}
+
+/** Puts a finger on the centre of `locator`, once it has stopped moving. Playwright itself can only tap. */
+async function startTouch(locator) {
+    const page = locator.page();
+    await (await locator.elementHandle()).waitForElementState('stable');
+    const box = await locator.boundingBox();
+    const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    const client = await page.context().newCDPSession(page);
+    const dispatchTouch = (type, touchPoints) =>
+        client.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await dispatchTouch('touchStart', [point]);
+    await waitForFrame(page);
+
+    async function moveBy({ x = 0, y = 0 }) {
+        for (let step = 0; step < MOVE_STEP_COUNT; step += 1) {
+            point.x += x / MOVE_STEP_COUNT;
+            point.y += y / MOVE_STEP_COUNT;
+            await dispatchTouch('touchMove', [point]);
+            await waitForFrame(page);
+        }
+    }
+
+    return { moveBy, release: () => dispatchTouch('touchEnd', []) };
+}
+
+async function dragBy(locator, distance) {
+    const touch = await startTouch(locator);
+    await touch.moveBy(distance);
+    await touch.release();
+}
+
+async function longPress(locator) {
+    const touch = await startTouch(locator);
+    await locator.page().waitForTimeout(LONG_PRESS_MS);
+    await waitForFrame(locator.page());
+    await touch.release();
+}
+
+module.exports = { dragBy, longPress, startTouch };
