@@ -13,8 +13,6 @@ const MESSAGE_FORMATTERS = {
     no_rows: () => 'This file has no rows under its column names.',
     too_many_rows: () =>
         `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows. Split it and import each part.`,
-    unbalanced_quote: ({ rowNumber }) =>
-        `Row ${rowNumber} has a quotation mark (") that isn't closed or is out of place. Fix that row and try again.`,
     not_backup: () => "This file isn't an Offerbound backup.",
     truncated_backup: () => 'This backup is cut short or damaged. Try another copy.',
     newer_backup: () => 'This backup is from a newer version of Offerbound. Update the app to restore it.',

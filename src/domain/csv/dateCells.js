@@ -14,6 +14,10 @@ const TOKEN_PATTERN = /\d+|[^\d\s,./'年月日–-]+/g;
 const SERIAL_EPOCH = '1899-12-30';
 const SERIAL_PATTERN = /^[45]\d{4}(?:[.,]\d+)?$/;
 
+// Three short numbers, of which the first is a day or a recent year and cannot be a month.
+const SHORT_DATE_PATTERN = /^(1[3-9]|2\d)[./-]\d{1,2}[./-](\d{1,2})(?!\d)/;
+const MAX_PLAUSIBLE_YEAR_COUNT = 3;
+
 function splitIntoTokens(cell) {
     const text = cell
         .toLowerCase()
@@ -60,6 +64,22 @@ export function parseDateReadings(cell) {
         dayFirst: calendarDate ?? createCalendarDate(third, second, first),
         monthFirst: calendarDate ?? createCalendarDate(third, first, second),
     };
+}
+
+export function isDateCell(cell) {
+    return chooseReading(parseDateReadings(cell), null) !== null;
+}
+
+/**
+ * Adds the century to a column of yy-mm-dd dates, which would otherwise read as dd-mm-yy. Such a column's
+ * last number takes too many values to be the year, and more than its first number does.
+ */
+export function expandLeadingYears(cells) {
+    const matches = cells.map(cell => SHORT_DATE_PATTERN.exec(cell)).filter(Boolean);
+    const firstNumbers = new Set(matches.map(match => match[1]));
+    const lastNumbers = new Set(matches.map(match => match[2]));
+    const isYearFirst = lastNumbers.size > Math.max(firstNumbers.size, MAX_PLAUSIBLE_YEAR_COUNT);
+    return cells.map(cell => (isYearFirst && SHORT_DATE_PATTERN.test(cell) ? `20${cell}` : cell));
 }
 
 export function isAmbiguous({ dayFirst, monthFirst }) {

@@ -2,8 +2,14 @@ import { getComparisonKey, isBlank } from '../../utils/text';
 import { getLatestDateApplied } from '../applications';
 import { isPlaceholder } from './cells';
 import { REQUIRED_IMPORT_FIELDS, findExtraColumns, matchColumns } from './columns';
-import { chooseReading, detectDateOrder, isAmbiguous, parseDateReadings } from './dateCells';
-import { convertRow, getCell } from './rowFields';
+import {
+    chooseReading,
+    detectDateOrder,
+    expandLeadingYears,
+    isAmbiguous,
+    parseDateReadings,
+} from './dateCells';
+import { convertRow, getCell, getOverflowCells } from './rowFields';
 import { getStatusKey, indexStatusWords } from './statusWords';
 
 /** Returns the initial values of the choices that the import preview offers. */
@@ -25,7 +31,7 @@ function getDateError(cell, calendarDate, latestDate) {
 
 /** Resolves the date column. `ambiguousDate` is an example to ask about when the file proves no order. */
 function resolveDates(cells, chosenOrder, today) {
-    const readingsList = cells.map(parseDateReadings);
+    const readingsList = expandLeadingYears(cells).map(parseDateReadings);
     const detectedOrder = detectDateOrder(readingsList);
     const ambiguousIndex = detectedOrder === null ? readingsList.findIndex(isAmbiguous) : -1;
     const latestDate = getLatestDateApplied(today);
@@ -39,9 +45,21 @@ function resolveDates(cells, chosenOrder, today) {
     };
 }
 
-function getRowError(row, { headers, columnIndexes, statusWord }) {
-    // An unquoted separator has shifted some of this row's cells, and there is no telling which.
-    if (row.cells.slice(headers.length).some(cell => cell !== '')) {
+/** True when the date and status are valid and one follows the title and company, so none has shifted. */
+function areFieldsAligned({ columnIndexes, statusWord }, date) {
+    const { title, company, dateApplied, status } = columnIndexes;
+    const hasValidStatus = status === null || (statusWord.key !== '' && statusWord.isRecognized);
+    return (
+        date.calendarDate !== null &&
+        hasValidStatus &&
+        Math.max(dateApplied, status ?? 0) > Math.max(title, company)
+    );
+}
+
+function getRowError(row, context, date) {
+    const { headers, columnIndexes, statusWord } = context;
+    // An unquoted separator shifts the cells that follow it.
+    if (getOverflowCells(row, headers).length > 0 && !areFieldsAligned(context, date)) {
         return 'extra_cells';
     }
     if (statusWord.mapping === 'skipped') {
@@ -91,7 +109,7 @@ export function planImport({ table, options, applications, today }) {
         const dateApplied = date.error ? today : date.calendarDate;
         const context = { headers, columnIndexes, extraColumns, statusWord, dateApplied };
 
-        const rowError = getRowError(row, context);
+        const rowError = getRowError(row, context, date);
         if (!rowError && date.error) {
             plan.invalidDateCount += 1;
         }

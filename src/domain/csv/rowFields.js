@@ -13,6 +13,11 @@ export function getCell(row, columnIndex) {
     return row.cells[columnIndex] ?? '';
 }
 
+/** Returns the non-empty cells beyond the last header, such as the rest of a note with an unquoted comma. */
+export function getOverflowCells(row, headers) {
+    return row.cells.slice(headers.length).filter(Boolean);
+}
+
 function isOneOf(cell, words) {
     return words.includes(normalizeWords(cell));
 }
@@ -66,13 +71,14 @@ export function convertRow(row, { headers, columnIndexes, extraColumns, statusWo
     const noteLines = [...findUnconveyedColumns(row, columnIndexes, statusWord, postingUrl), ...extraColumns]
         .filter(columnIndex => getCell(row, columnIndex) !== '')
         .map(columnIndex => `${headers[columnIndex]}: ${getCell(row, columnIndex)}`);
+    const noteCells = [getCell(row, columnIndexes.notes), ...getOverflowCells(row, headers)];
     const fields = {
         title: getCell(row, columnIndexes.title).replace(/\n+/g, ' '),
         company: getCell(row, columnIndexes.company).replace(/\n+/g, ' '),
         dateApplied,
         status: statusWord.mapping === 'archived' ? 'applied' : statusWord.mapping,
         postingUrl,
-        notes: [getCell(row, columnIndexes.notes), ...noteLines].join('\n').trim(),
+        notes: [noteCells.filter(Boolean).join(', '), ...noteLines].join('\n').trim(),
         archivedReason: getArchivedReason(row, columnIndexes, statusWord.mapping),
     };
 

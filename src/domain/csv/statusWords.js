@@ -4,34 +4,47 @@ import { isPlaceholder, normalizeWords } from './cells';
 /** What a status word can map to. 'archived' is Applied and archived manually. */
 export const STATUS_MAPPINGS = [...STATUSES, 'archived', 'skipped'];
 
+// Some rules take quadratic time, and the user can match a column of long text to the status.
+const MAX_MATCHED_LENGTH = 200;
+const CONTRACTION_PATTERN = /\b(did|do|has|have|is|was|wo)nt\b/g;
+// "Interviewed, no offer yet" has the status that precedes its open question.
+const PENDING_CLAUSE_PATTERN = /\b(no|not)\b.* yet$|\bnot (yet )?(rejected|declined|closed)\b/;
+const NOT_APPLIED_PATTERN = /\b(not|never|un|to be) ?(yet )?(appl(y|ied)|submit(ted)?|sent|started)\b/;
+
 // The first matching rule wins, so negations and endings come before the stages that they mention.
 const KEYWORD_RULES = [
-    ['skipped', /\b(not|havent|didnt|never|un) ?(yet )?(appl(y|ied)|submitted|sent|started)\b/],
-    ['applied', /\b(no|not|havent)\b.* yet$|\bnot (yet )?(rejected|declined|closed)\b/],
     [
         'declined',
-        /\bnot ?(been |be )?(selected|successful|hired|accepted|chosen|shortlisted|offered|invited)/,
+        /\bnot ?(been |be )?(selected|successful|hired|accepted|chosen|shortlisted|offered|invited|retained)/,
     ],
-    ['declined', /\bnot (moving|proceeding|progressing|considered|qualified|a (good )?(fit|match))\b/],
     [
         'declined',
-        /\b(no (offer|interview)|no longer (being |under )?consider|unsuccessful|(did not|didnt) (get|pass))/,
+        /\bnot (be )?(mov|proceed|progress|advanc|consider|qualif|get\b|pass|a (good )?(fit|match))/,
     ],
+    ['declined', /\b(no (offer|interview)|no longer (being |under )?consider|unsuccessful)/],
     ['declined', /\b(reject|declin|denied|refus|fail|regret|rescind|turned down)/],
-    ['archived', /\b(no ?(response|reply|answer|news|feedback)|(not|never|havent) heard|not interested)/],
-    ['archived', /\b(ghost|withdr|closed|expired|cancel|filled|archived|abandon)/],
+    ['declined', /\b(hired|offered|went with)\b.*(internal|someone|other)/],
+    ['archived', /\b(no ?(response|reply|answer|news|feedback)|(not|never) hear|not interested)/],
+    ['archived', /\b(ghost|withdr|closed|expired|cancel|filled|archived|abandon|no longer)/],
+    ['archived', /\baccepted (another|other|(an )?(offer )?elsewhere)/],
     [null, /\b(no|not|never)\b/],
-    ['skipped', /\b(saved|to ?apply|to ?do|wish ?list|bookmark|draft|interested|applying|researching)/],
+    [
+        'skipped',
+        /\b(saved|to ?(apply|submit)|to ?do|wish ?list|bookmark|draft|interested|applying|researching)/,
+    ],
+    ['skipped', /^(will apply|planned|planning|preparing|considering)$/],
     ['interview', /\b(awaiting|waiting (for|on)) (an )?offer/],
-    ['offer', /\b(offer|hired)/],
+    ['offer', /\b(offer|hired|negotiat)/],
+    ['applied', /^applied on ?site$/],
     [
         'interview',
-        /\b(interview|(phone|pre)?screen|assessment|on ?site|round|take ?home|technical|(phone|recruiter) call)/,
+        /\b(interview|(phone|pre)?screen|assessment|on ?site|round|take ?home|technical|challenge|oa\b)/,
     ],
+    ['interview', /\b((phone|recruiter|intro|hr) call|(online|coding) test)/],
     ['offer', /\baccepted/],
     [
         'applied',
-        /^$|\b(applied|submitted|sent|pending|a?waiting|review|in (progress|process)|received|viewed|open|active)/,
+        /^$|\b(applied|submitted|sent|pending|a?waiting|review|in (progress|process)|received|viewed|open|active|ongoing)/,
     ],
 ];
 
@@ -51,7 +64,12 @@ export function getStatusKey(cell) {
 
 /** Returns the mapping for `statusKey`, or null when the word is not recognised. */
 export function recognizeStatus(statusKey) {
-    return KEYWORD_RULES.find(([, pattern]) => pattern.test(statusKey))?.[0] ?? null;
+    const words = statusKey.slice(0, MAX_MATCHED_LENGTH).replace(CONTRACTION_PATTERN, 'not');
+    if (NOT_APPLIED_PATTERN.test(words)) {
+        return 'skipped';
+    }
+    const keywords = words.replace(PENDING_CLAUSE_PATTERN, 'pending');
+    return KEYWORD_RULES.find(([, pattern]) => pattern.test(keywords))?.[0] ?? null;
 }
 
 export function isConveyedByMapping({ key, mapping }) {

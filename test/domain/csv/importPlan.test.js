@@ -73,6 +73,29 @@ test('an invalid link moves to the notes', () => {
     ]);
 });
 
+test('a note with an unquoted comma is imported whole', () => {
+    expect(planRow({ Status: 'Applied', Notes: 'Called Ana, left a message' }).readyFields).toMatchObject([
+        { notes: 'Called Ana, left a message' },
+    ]);
+});
+
+test.each([
+    ['title', 'Date,Company,Role\n2027-01-05,Paloma, Inc.,Tester'],
+    ['status', 'Company,Role,Date,City,Pay,Status\nPaloma,Tester,2027-01-05,Reno, NV,,Rejected'],
+])('a row is skipped when an unquoted comma may have shifted its %s', (_, text) => {
+    expect(planCsvImport(text).skippedRows).toMatchObject([{ reason: 'extra_cells' }]);
+});
+
+test.each([
+    ['2026-11-03', ['26-11-03', '26-11-14', '26-11-25', '26-12-01']],
+    ['2025-11-26', ['26-11-25', '26-01-26', '26-02-26', '26-03-26']],
+    ['2023-11-25', ['11/25/23', '11/25/24', '11/25/25', '11/25/26']],
+])('the first date is %p in a column of %p', (expectedDate, cells) => {
+    const text = ['Company,Role,Date', ...cells.map(cell => `Northwind,Tester,${cell}`)].join('\n');
+
+    expect(planCsvImport(text).readyFields[0].dateApplied).toBe(expectedDate);
+});
+
 test('a value over its limit is cut and reported', () => {
     expect(planRow({ Role: 'x'.repeat(121) })).toMatchObject({
         readyFields: [{ title: 'x'.repeat(120) }],
