@@ -2,7 +2,6 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createKeyValueStorage } from '../src/services/keyValueStorage.service';
 import { applyLaunchParameters } from './launchParameters';
-import { blockStrayClicks } from './preview/blockStrayClicks';
 import { Preview } from './preview/Preview';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserFiles } from './standIns/browserFiles';
@@ -27,7 +26,6 @@ async function startPreview() {
     // A phone has its fonts from the first frame.
     await Promise.all([...document.fonts].map(font => font.load()));
 
-    blockStrayClicks();
     performance.mark('app-start');
     createRoot(document.getElementById('root')).render(
         <Preview backend={backend} notifications={notifications}>

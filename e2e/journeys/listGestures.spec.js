@@ -91,7 +91,7 @@ async function swipeOpen(row) {
         });
 
         test("two taps from a row's chip change its status", async ({ page }) => {
-            await tapButton(page, 'Change status of Product Engineer');
+            await getRow(page, 'Product Engineer').getByTestId('status-chip').tap();
             await page.getByRole('radio', { name: 'Offer' }).tap();
 
             await expect(getRow(page, 'Product Engineer at Lumen Health, Offer')).toBeVisible();

@@ -25,7 +25,7 @@ module.exports = {
     'list-undo-toast': { steps: [swipeRow, pressButton('Archive')] },
     'list-write-failed': { steps: [swipeRow, failNextWrite, pressButton('Archive')] },
     'list-status-sheet': {
-        steps: [pressButton('Change status of Product Engineer')],
+        steps: [page => getRow(page, 'Product Engineer').getByTestId('status-chip').tap()],
     },
     'list-search': { steps: [searchFor('northwind')] },
     'list-long-text': { steps: [loadLongText] },

@@ -75,7 +75,8 @@ DEVICES.forEach(({ viewport, frame, sceneNames }) => {
             test('error-boundary', async ({ page }) => {
                 await launchApp(page, { data: 'sample', frame });
                 await page.evaluate(() => {
-                    Intl.DateTimeFormat = null;
+                    // The detail screen needs this method, so it throws while it renders.
+                    Object.getPrototypeOf(new Date()).getMinutes = null;
                 });
                 await openFirstApplication(page);
                 await captureThemes(page, 'error-boundary');

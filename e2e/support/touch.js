@@ -1,4 +1,5 @@
 const MOVE_STEP_COUNT = 12;
+const STEP_SECONDS = 0.03;
 const LONG_PRESS_MS = 800;
 
 function waitForFrame(page) {
@@ -12,8 +13,13 @@ async function startTouch(locator) {
     const box = await locator.boundingBox();
     const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     const client = await page.context().newCDPSession(page);
-    const dispatchTouch = (type, touchPoints) =>
-        client.send('Input.dispatchTouchEvent', { type, touchPoints });
+    // Evenly spaced timestamps give the same finger speed on a fast and on a busy machine.
+    let timestamp = Date.now() / 1000;
+    function dispatchTouch(type, touchPoints) {
+        timestamp += STEP_SECONDS;
+        return client.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    }
+
     await dispatchTouch('touchStart', [point]);
     await waitForFrame(page);
 

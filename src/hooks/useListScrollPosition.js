@@ -19,8 +19,10 @@ export function useListScrollPosition({ items, viewKey, listMode, createdApplica
 
     // Row heights change with the mode, so the same offset would show other applications.
     useLayoutEffect(() => {
-        if (firstVisibleIndexRef.current > 0) {
-            listRef.current.scrollToIndex({ index: firstVisibleIndexRef.current, animated: false });
+        const index = firstVisibleIndexRef.current;
+        if (index > 0) {
+            // Android runs a scroll command before it mounts the taller content, so this waits a frame.
+            requestAnimationFrame(() => listRef.current?.scrollToIndex({ index, animated: false }));
         }
     }, [listMode]);
 

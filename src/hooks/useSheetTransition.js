@@ -2,12 +2,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ANIMATION_DURATION_MS } from '../theme';
+import { EASE_OUT_TIMING } from '../theme';
 
-const TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 80;
 const CLOSE_DRAG_VELOCITY = 800;
 
@@ -28,12 +27,12 @@ export function useSheetTransition(hasUnsavedChanges) {
 
     useEffect(() => {
         if (!removal?.isConfirmed) {
-            openFraction.set(withTiming(1, TIMING));
+            openFraction.set(withTiming(1, EASE_OUT_TIMING));
             return;
         }
         const removeRoute = () => navigation.dispatch(removal.action);
         openFraction.set(
-            withTiming(0, TIMING, isFinished => {
+            withTiming(0, EASE_OUT_TIMING, isFinished => {
                 if (isFinished) {
                     scheduleOnRN(removeRoute);
                 }
@@ -52,7 +51,7 @@ export function useSheetTransition(hasUnsavedChanges) {
             if (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY) {
                 scheduleOnRN(closeSheet);
             } else {
-                openFraction.set(withTiming(1, TIMING));
+                openFraction.set(withTiming(1, EASE_OUT_TIMING));
             }
         },
     });

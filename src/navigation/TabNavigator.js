@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
-import { ActionBar } from '../components/common';
+import { ActionBar, TAB_LIST_ROLE, TAB_ROLE } from '../components/common';
 import { ROUTES } from '../config/routeNames';
 import { ApplicationsScreen } from '../screens/applications/ApplicationsScreen';
 import { SelectionBar } from '../screens/applications/list/SelectionBar';
@@ -24,7 +24,7 @@ function TabBar({ state, navigation }) {
         const isFocused = routeIndex === state.index;
         return {
             ...TAB_ITEMS[route.name],
-            role: 'tab',
+            role: TAB_ROLE,
             'aria-selected': isFocused,
             color: isFocused ? 'primary' : 'onSurfaceMuted',
             onPress: () => {
@@ -35,7 +35,7 @@ function TabBar({ state, navigation }) {
             },
         };
     });
-    return <ActionBar role="tablist" items={items} />;
+    return <ActionBar role={TAB_LIST_ROLE} items={items} />;
 }
 
 export function TabNavigator() {

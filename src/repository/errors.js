@@ -1,9 +1,9 @@
-/** A stored value is incomplete. `survivingText` holds the chunks that remain. */
+/** A stored value is incomplete. `partialText` holds the chunks that remain. */
 export class CorruptValueError extends Error {
-    constructor(message, survivingText) {
+    constructor(message, partialText) {
         super(message);
         this.name = 'CorruptValueError';
-        this.survivingText = survivingText;
+        this.partialText = partialText;
     }
 }
 

@@ -5,13 +5,13 @@ import { CorruptValueError } from './errors';
 
 /** Keeps one JSON document per collection in `storage`, under the collection's name. */
 export function createRepository(storage) {
-    async function readSurvivingText(key) {
+    async function readAvailableText(key) {
         try {
             return await storage.getItem(key);
         } catch (error) {
             if (error instanceof CorruptValueError) {
                 // Chunks around a gap can form valid JSON by chance. The note keeps them from parsing.
-                return `[${error.message}]\n${error.survivingText}`;
+                return `[${error.message}]\n${error.partialText}`;
             }
             throw error;
         }
@@ -28,7 +28,7 @@ export function createRepository(storage) {
      * write can replace them. Rejects when the read or that move fails.
      */
     async function loadDocument(name, now) {
-        const text = await readSurvivingText(name);
+        const text = await readAvailableText(name);
         const {
             isNewer,
             data = EMPTY_DOCUMENTS[name],
@@ -46,7 +46,7 @@ export function createRepository(storage) {
 
     async function readRecovery() {
         const keys = (await storage.getKeys()).filter(key => key.startsWith(RECOVERY_KEY_PREFIX));
-        const entries = await Promise.all(keys.map(async key => [key, (await readSurvivingText(key)) ?? '']));
+        const entries = await Promise.all(keys.map(async key => [key, (await readAvailableText(key)) ?? '']));
         return Object.fromEntries(entries);
     }
 

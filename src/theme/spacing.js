@@ -11,5 +11,3 @@ export const SIZES = {
     addButton: 56,
     maxContentWidth: 640,
 };
-
-export const ANIMATION_DURATION_MS = 220;

@@ -5,6 +5,10 @@ import { formatCount } from './text';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+// A formatter is slow to create on Android, and keeps the time zone of its creation. This one is given
+// the local hour and minute as UTC, so it stays right when the phone changes zone.
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
+
 function getRelativeDayName(date, today) {
     return RELATIVE_DAY_NAMES[differenceInCalendarDays(date, parseCalendarDate(today))];
 }
@@ -45,7 +49,7 @@ export function formatFieldDate(date, today) {
 
 /** "09:00" or "9:00 AM", following the phone's locale. */
 export function formatTime(date) {
-    return new Intl.DateTimeFormat(undefined, { timeStyle: 'short' }).format(date);
+    return TIME_FORMAT.format(Date.UTC(2000, 0, 1, date.getHours(), date.getMinutes()));
 }
 
 /** "Tomorrow, 09:00" or "Tue 12 Jan, 10:30". */

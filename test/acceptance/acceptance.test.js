@@ -23,7 +23,7 @@ import {
 const TITLE = 'Backend Developer';
 
 function getSegmentLabels() {
-    return screen.getAllByRole('tab', { name: /\(\d+\)/ }).flatMap(getTexts);
+    return screen.getAllByText(/\(\d+\)$/).flatMap(text => text.children);
 }
 
 test('1. First launch', async () => {
@@ -60,7 +60,7 @@ test('4. Auto-archive on decline', async () => {
     await chooseOption('Status', 'Declined');
     await pressButton('Save');
     await pressButton('Back');
-    await pressTab(/Archived/);
+    await pressTab(/^Archived \(/);
 
     expect(getSegmentLabels()).toEqual(['Active (0)', 'Archived (1)']);
     expect(getRowTitles()).toEqual([TITLE]);
@@ -71,7 +71,7 @@ test('5. Un-decline', async () => {
         applications: [buildApplication({ status: 'declined', archivedReason: 'auto_declined' })],
     });
 
-    await pressTab(/Archived/);
+    await pressTab(/^Archived \(/);
     await openApplication(TITLE);
     await pressRadio('Offer');
     await pressButton('Back');

@@ -67,6 +67,6 @@ test.each([
 
     await expect(storage.getItem('key')).rejects.toMatchObject({
         name: 'CorruptValueError',
-        survivingText: createChunkedValue(survivors),
+        partialText: createChunkedValue(survivors),
     });
 });

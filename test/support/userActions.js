@@ -20,7 +20,8 @@ export async function longPressElement(element) {
 }
 
 export const pressButton = name => pressElement(getButton(name));
-export const pressTab = name => pressElement(screen.getByRole('tab', { name }));
+export const pressTab = name =>
+    pressElement(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
 export const pressRadio = name => pressElement(screen.getByRole('radio', { name }));
 
 export async function fillField(label, text) {

@@ -1,10 +1,4 @@
-import {
-    formatDaysAgo,
-    formatFieldDate,
-    formatShortDate,
-    formatTime,
-    formatTimestamp,
-} from '../../src/utils/dateLabels';
+import { formatDaysAgo, formatFieldDate, formatShortDate, formatTimestamp } from '../../src/utils/dateLabels';
 import {
     addCalendarDays,
     countDaysBetween,
@@ -86,5 +80,8 @@ test.each([
         (locales = locale, options) => new DateTimeFormat(locales, options),
     );
 
-    expect(formatTime(new Date(2027, 0, 9, 16, 5))).toMatch(expectedPattern);
+    jest.isolateModules(() => {
+        const { formatTime } = require('../../src/utils/dateLabels');
+        expect(formatTime(new Date(2027, 0, 9, 16, 5))).toMatch(expectedPattern);
+    });
 });

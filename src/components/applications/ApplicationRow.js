@@ -1,12 +1,12 @@
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable } from 'react-native';
 import { ARCHIVE_REASON_LABELS, STATUS_LABELS } from '../../config/labels';
+import { useRowSwipe } from '../../hooks/useRowSwipe';
 import { SPACING, createStyleHook } from '../../theme';
 import { getAccessibilityActionProps } from '../../utils/accessibilityActions';
 import { formatFullDate } from '../../utils/dateLabels';
 import { parseCalendarDate } from '../../utils/dates';
 import { CompactRowContent } from './CompactRowContent';
 import { FullRowContent } from './FullRowContent';
-import { StatusChipTarget } from './StatusChipTarget';
 import { SwipeableRow } from './SwipeableRow';
 
 const LONG_PRESS_DELAY_MS = 400;
@@ -35,11 +35,11 @@ export function ApplicationRow({
     handlers,
 }) {
     const styles = useStyles();
+    const swipe = useRowSwipe(swipeGroup, application.id);
     const RowContent = listMode === 'compact' ? CompactRowContent : FullRowContent;
 
     const toggleSelection = () => handlers.onToggleSelection(application);
     const changeStatus = () => handlers.onChangeStatus(application);
-    const handlePress = isSelecting ? toggleSelection : () => handlers.onOpen(application);
     const swipeActions = [
         {
             name: application.archived ? 'unarchive' : 'archive',
@@ -55,33 +55,27 @@ export function ApplicationRow({
             onPress: () => handlers.onDelete(application),
         },
     ];
-    const browseActions = [
+    const accessibilityActions = [
         ...swipeActions,
         { name: 'changeStatus', label: 'Change status', onPress: changeStatus },
         { name: 'select', label: 'Select', onPress: toggleSelection },
     ];
-    const actions = [{ name: 'activate', onPress: handlePress }, ...(isSelecting ? [] : browseActions)];
 
-    // Gesture handler's Pressable is a native button, which takes `accessibility` props and not their `aria` aliases.
     return (
-        <SwipeableRow
-            recordId={application.id}
-            swipeGroup={swipeGroup}
-            actions={swipeActions}
-            isEnabled={!isSelecting}
-        >
+        <SwipeableRow swipe={swipe} actions={swipeActions}>
             <Pressable
                 testID="application-row"
-                accessibilityRole="button"
-                accessibilityLabel={describeRow(application, reminderTime, canAlert)}
-                accessibilityState={{ selected: isSelected }}
-                {...getAccessibilityActionProps(actions)}
+                role="button"
+                aria-label={describeRow(application, reminderTime, canAlert)}
+                aria-selected={isSelected}
+                {...getAccessibilityActionProps(isSelecting ? [] : accessibilityActions)}
+                disabled={swipe.isSwiped}
                 delayLongPress={LONG_PRESS_DELAY_MS}
-                onPress={handlePress}
+                onPress={isSelecting ? toggleSelection : () => handlers.onOpen(application)}
                 onLongPress={toggleSelection}
                 style={({ pressed }) => [
                     styles.row,
-                    pressed && styles.pressedRow,
+                    pressed && !swipe.isSwiped && styles.pressedRow,
                     isSelected && styles.selectedRow,
                 ]}
             >
@@ -91,9 +85,9 @@ export function ApplicationRow({
                     canAlert={canAlert}
                     isSelecting={isSelecting}
                     isSelected={isSelected}
+                    onStatusPress={isSelecting ? toggleSelection : changeStatus}
                 />
             </Pressable>
-            {!isSelecting && <StatusChipTarget title={application.title} onPress={changeStatus} />}
         </SwipeableRow>
     );
 }

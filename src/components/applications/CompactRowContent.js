@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { STATUS_LABELS } from '../../config/labels';
-import { SIZES, SPACING, STATUS_TONES } from '../../theme';
-import { AppText, SelectionMark, ToneChip } from '../common';
+import { SIZES, SPACING } from '../../theme';
+import { AppText, SelectionMark } from '../common';
+import { StatusChipButton } from './StatusChipButton';
 
-export function CompactRowContent({ application: { title, company, status }, isSelecting, isSelected }) {
+export function CompactRowContent({
+    application: { title, company, status },
+    isSelecting,
+    isSelected,
+    onStatusPress,
+}) {
     // The shorter text keeps its width up to a share of the line, and the longer one takes the rest.
     const isTitleLonger = title.length >= company.length;
     return (
@@ -33,7 +38,7 @@ export function CompactRowContent({ application: { title, company, status }, isS
                     </AppText>
                 </View>
             </View>
-            <ToneChip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} hasDot />
+            <StatusChipButton status={status} onPress={onStatusPress} />
         </View>
     );
 }

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { ARCHIVE_REASON_LABELS, STATUS_LABELS } from '../../config/labels';
-import { SPACING, STATUS_TONES } from '../../theme';
+import { ARCHIVE_REASON_LABELS } from '../../config/labels';
+import { SPACING } from '../../theme';
 import { formatDayAndMonth } from '../../utils/dateLabels';
 import { parseCalendarDate } from '../../utils/dates';
 import { collapseWhitespace, truncateText } from '../../utils/text';
-import { AppText, Icon, SelectionMark, ToneChip } from '../common';
+import { AppText, Icon, SelectionMark } from '../common';
 import { CompanyAvatar } from './CompanyAvatar';
+import { StatusChipButton } from './StatusChipButton';
 
 // More than two lines hold. Laying out the rest of a long note would be wasted work.
 const MAX_NOTES_PREVIEW_LENGTH = 240;
@@ -22,7 +23,14 @@ function FootnoteLine({ icon, color, tone, text }) {
 }
 
 /** The date has no year, because the month header above the row gives it. */
-export function FullRowContent({ application, reminderTime, canAlert, isSelecting, isSelected }) {
+export function FullRowContent({
+    application,
+    reminderTime,
+    canAlert,
+    isSelecting,
+    isSelected,
+    onStatusPress,
+}) {
     const { title, company, dateApplied, status, notes, archivedReason } = application;
     const notesPreview = truncateText(collapseWhitespace(notes), MAX_NOTES_PREVIEW_LENGTH);
     return (
@@ -39,12 +47,7 @@ export function FullRowContent({ application, reminderTime, canAlert, isSelectin
                     <AppText weight="semiBold" numberOfLines={2} style={styles.title}>
                         {title}
                     </AppText>
-                    <ToneChip
-                        label={STATUS_LABELS[status]}
-                        tone={STATUS_TONES[status]}
-                        hasDot
-                        hasChevron={!isSelecting}
-                    />
+                    <StatusChipButton status={status} hasChevron={!isSelecting} onPress={onStatusPress} />
                 </View>
                 <View style={styles.companyLine}>
                     <AppText
@@ -93,7 +96,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: SPACING.md },
     avatar: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', marginTop: SPACING.md },
     body: { flex: 1, paddingVertical: SPACING.md },
-    titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+    titleLine: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
     title: { flex: 1, paddingTop: 1 },
     companyLine: { flexDirection: 'row', gap: SPACING.xs },
     shrinkingText: { flexShrink: 1 },

@@ -10,7 +10,7 @@ import {
 } from '../../theme';
 import { Icon, IconButton } from '../common';
 
-export function SearchField({ query, onChange }) {
+export function SearchField({ query, onChange, onFocusChange }) {
     const styles = useStyles();
     const { colors, colorScheme } = useTheme();
     return (
@@ -22,6 +22,8 @@ export function SearchField({ query, onChange }) {
                 placeholder="Search"
                 value={query}
                 onChangeText={onChange}
+                onFocus={() => onFocusChange(true)}
+                onBlur={() => onFocusChange(false)}
                 autoCapitalize="none"
                 autoComplete="off"
                 autoCorrect={false}

@@ -1,112 +1,101 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createStyleHook } from '../../theme';
-import { AppText, Icon } from '../common';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { EASE_OUT_TIMING, createStyleHook } from '../../theme';
+import { AppText, Icon, PressableArea } from '../common';
 
 const ACTION_WIDTH = 80;
+const TOGGLE_DISTANCE = 40;
+// A flick counts as the distance that it would cover in this time.
+const FLICK_SECONDS = 0.05;
 
-/** Tracks the one row of a list that may be open. */
-export function createSwipeGroup() {
-    let openSwipeable = null;
-    return {
-        setOpenRow(swipeable) {
-            if (swipeable !== openSwipeable) {
-                openSwipeable?.close();
-                openSwipeable = swipeable;
+/** While mounted, moves `translateX` with the list's drag, on the UI thread. */
+function DragFollower({ swipeGroup: { drag, closeOpenRow }, translateX, width }) {
+    const isOpen = useSharedValue(false);
+    useAnimatedReaction(
+        () => drag.get(),
+        ({ translationX, velocityX, isReleased }) => {
+            if (!isReleased) {
+                translateX.set(clamp(translationX - (isOpen.get() ? width : 0), -width, 0));
+                return;
+            }
+            const projectedX = translationX + velocityX * FLICK_SECONDS;
+            isOpen.set(projectedX < (isOpen.get() ? TOGGLE_DISTANCE : -TOGGLE_DISTANCE));
+            if (isOpen.get()) {
+                translateX.set(withTiming(-width, EASE_OUT_TIMING));
+            } else {
+                scheduleOnRN(closeOpenRow);
             }
         },
-        closeOpenRow() {
-            openSwipeable?.close();
-            openSwipeable = null;
-        },
-    };
+    );
+    return null;
 }
 
 function SwipeAction({ label, icon, isDestructive, onPress }) {
     const styles = useStyles();
     const color = isDestructive ? 'onError' : 'onPrimary';
     return (
-        <Pressable
-            accessibilityRole="button"
-            accessibilityLabel={label}
+        <PressableArea
+            aria-label={label}
             onPress={onPress}
-            style={({ pressed }) => [
-                styles.action,
-                isDestructive && styles.destructiveAction,
-                pressed && styles.pressed,
-            ]}
+            style={[styles.action, isDestructive && styles.destructiveAction]}
         >
             <Icon name={icon} size={17} color={color} />
             <AppText variant="caption" weight="semiBold" color={color} isDense numberOfLines={1}>
                 {label}
             </AppText>
-        </Pressable>
+        </PressableArea>
     );
 }
 
-/** Reveals `actions` on a swipe to the left. `recordId` identifies the record that the recycled row shows. */
-export function SwipeableRow({ recordId, swipeGroup, actions, isEnabled, children }) {
+/** Reveals `actions` on a swipe to the left. `swipe` comes from `useRowSwipe`. */
+export function SwipeableRow({ swipe, actions, children }) {
     const styles = useStyles();
-    const swipeableRef = useRef(null);
-    // The buttons mount on the first swipe, which keeps rows cheap to mount while scrolling.
-    const [swipedRecordId, setSwipedRecordId] = useState(null);
-    const isSwiped = swipedRecordId === recordId;
-
-    useLayoutEffect(() => {
-        if (swipedRecordId !== null && !isSwiped) {
-            // `reset` skips the animation, but only `close` turns off the tap-to-close gesture.
-            swipeableRef.current.close();
-            swipeableRef.current.reset();
-        }
-    }, [isSwiped, swipedRecordId]);
-
-    function handleSwipeStart() {
-        setSwipedRecordId(recordId);
-        swipeGroup.setOpenRow(swipeableRef.current);
-    }
+    const { swipeGroup, translateX, isSwiped, isFollowing, handleTouchCapture } = swipe;
 
     function runAction(action) {
         swipeGroup.closeOpenRow();
         action.onPress();
     }
 
-    function renderActions() {
-        return (
-            <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
-                {isSwiped &&
-                    actions.map(action => (
+    return (
+        <View onStartShouldSetResponderCapture={handleTouchCapture}>
+            {isSwiped && (
+                <View style={styles.actions}>
+                    {actions.map(action => (
                         <SwipeAction key={action.label} {...action} onPress={() => runAction(action)} />
                     ))}
-            </View>
-        );
-    }
-
-    return (
-        <ReanimatedSwipeable
-            ref={swipeableRef}
-            enabled={isEnabled}
-            overshootRight={false}
-            rightThreshold={ACTION_WIDTH / 2}
-            renderRightActions={renderActions}
-            onSwipeableOpenStartDrag={handleSwipeStart}
-            onSwipeableClose={() => setSwipedRecordId(null)}
-        >
-            {children}
-        </ReanimatedSwipeable>
+                </View>
+            )}
+            <Animated.View style={{ transform: [{ translateX }] }}>
+                {children}
+                {isSwiped && (
+                    <Pressable
+                        accessible={false}
+                        onPress={swipeGroup.closeOpenRow}
+                        style={StyleSheet.absoluteFill}
+                    />
+                )}
+            </Animated.View>
+            {isFollowing && (
+                <DragFollower
+                    swipeGroup={swipeGroup}
+                    translateX={translateX}
+                    width={actions.length * ACTION_WIDTH}
+                />
+            )}
+        </View>
     );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-    actions: { flexDirection: 'row' },
+    actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
     action: {
-        flex: 1,
+        width: ACTION_WIDTH,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
         backgroundColor: colors.primary,
     },
     destructiveAction: { backgroundColor: colors.error },
-    pressed: { opacity: 0.8 },
 }));

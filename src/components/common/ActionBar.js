@@ -14,7 +14,7 @@ export function ActionBar({ role, items }) {
         paddingBottom: insets.bottom,
     };
     return (
-        <View role={role} style={[styles.bar, padding]}>
+        <View accessibilityRole={role} style={[styles.bar, padding]}>
             {items.map(({ label, icon, color, ...pressableProps }) => (
                 <PressableArea key={label} aria-label={label} style={styles.item} {...pressableProps}>
                     <Icon name={icon} size={22} color={color} />

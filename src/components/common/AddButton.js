@@ -1,6 +1,6 @@
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING, createStyleHook } from '../../theme';
+import { EASE_OUT_TIMING, RADII, SIZES, SPACING, createStyleHook } from '../../theme';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 
@@ -14,9 +14,7 @@ export function AddButton({ label, isRaised, onPress }) {
     const styles = useStyles();
     const { pagePadding } = useWindowLayout();
     const animatedStyle = useAnimatedStyle(() => ({
-        bottom: withTiming(SPACING.lg + (isRaised ? TOAST_CLEARANCE : 0), {
-            duration: ANIMATION_DURATION_MS,
-        }),
+        bottom: withTiming(SPACING.lg + (isRaised ? TOAST_CLEARANCE : 0), EASE_OUT_TIMING),
     }));
     return (
         <Animated.View style={[styles.container, { right: pagePadding.paddingHorizontal }, animatedStyle]}>

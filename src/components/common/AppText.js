@@ -32,6 +32,7 @@ export function AppText({
                 tone ? toneStyles[tone] : colorStyles[color],
                 isCentered && styles.centered,
                 isTabular && styles.tabular,
+                textProps.adjustsFontSizeToFit && styles.fitted,
                 style,
             ]}
             {...textProps}
@@ -52,5 +53,7 @@ const useStyles = createStyleHook(() => ({
     // The default alignment would move right-to-left values to the far edge of their row.
     text: { flexShrink: 0, textAlign: 'left' },
     centered: { textAlign: 'center' },
+    // iOS shrinks the font but not a fixed line height, so such text might never fit.
+    fitted: { lineHeight: undefined },
     tabular: { fontVariant: ['tabular-nums'] },
 }));

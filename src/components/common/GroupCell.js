@@ -15,6 +15,9 @@ export function GroupCell({ isFirst, isLast, style, children }) {
 const useStyles = createStyleHook(({ colors }) => ({
     cell: {
         overflow: 'hidden',
+        // Android stops drawing the children of a clipping view when a border width is unset.
+        borderTopWidth: 0,
+        borderBottomWidth: 0,
         borderLeftWidth: 1,
         borderRightWidth: 1,
         borderColor: colors.outlineVariant,

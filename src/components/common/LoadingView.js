@@ -8,16 +8,18 @@ const SPINNER_DELAY_MS = 400;
 export function LoadingView() {
     const styles = useStyles();
     const { colors } = useTheme();
-    const [isSlow, setIsSlow] = useState(false);
+    const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
 
     useEffect(() => {
-        const timer = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+        const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
         return () => clearTimeout(timer);
     }, []);
 
     return (
         <View style={styles.page}>
-            {isSlow && <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />}
+            {isSpinnerVisible && (
+                <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
+            )}
         </View>
     );
 }

@@ -14,17 +14,13 @@ export function OptionPicker({ labels, value, onChange, ...pickerProps }) {
             {...pickerProps}
         >
             {Object.entries(labels).map(([optionValue, label]) => (
-                <Picker.Item
-                    key={optionValue}
-                    value={optionValue}
-                    label={label}
-                    fontFamily={FONT_FAMILIES.regular}
-                />
+                <Picker.Item key={optionValue} value={optionValue} label={label} style={styles.item} />
             ))}
         </Picker>
     );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+    item: { fontFamily: FONT_FAMILIES.regular },
     wheelItem: { color: colors.onSurface, fontFamily: FONT_FAMILIES.regular, fontSize: 19 },
 }));

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { ANIMATION_DURATION_MS, RADII, SIZES, SPACING, createStyleHook } from '../../theme';
+import { EASE_OUT_TIMING, RADII, SIZES, SPACING, createStyleHook } from '../../theme';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
+import { TAB_LIST_ROLE, TAB_ROLE } from './tabRoles';
 
 /** `segments` are `{ value, label }`. */
 export function SegmentedControl({ segments, selectedValue, onSelect }) {
@@ -10,10 +11,10 @@ export function SegmentedControl({ segments, selectedValue, onSelect }) {
     const widthPercent = 100 / segments.length;
     const leftPercent = widthPercent * segments.findIndex(segment => segment.value === selectedValue);
     const indicatorStyle = useAnimatedStyle(() => ({
-        left: withTiming(`${leftPercent}%`, { duration: ANIMATION_DURATION_MS }),
+        left: withTiming(`${leftPercent}%`, EASE_OUT_TIMING),
     }));
     return (
-        <View role="tablist" style={styles.control}>
+        <View accessibilityRole={TAB_LIST_ROLE} style={styles.control}>
             <View style={styles.track}>
                 <Animated.View style={[styles.indicatorSlot, { width: `${widthPercent}%` }, indicatorStyle]}>
                     <View style={styles.indicator} />
@@ -24,7 +25,7 @@ export function SegmentedControl({ segments, selectedValue, onSelect }) {
                 return (
                     <PressableArea
                         key={value}
-                        role="tab"
+                        role={TAB_ROLE}
                         aria-selected={isSelected}
                         onPress={() => onSelect(value)}
                         style={styles.segment}

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SIZES } from '../../theme';
 import { OptionPicker } from './OptionPicker';
 import { PickerField } from './PickerField';
@@ -10,18 +10,27 @@ import { PickerField } from './PickerField';
  */
 export function SelectField({ labels, value, onChange, onToggle, ...fieldProps }) {
     const pickerRef = useRef(null);
+    const [isDropdownOpen, setIsDropdownOpen] = useState(false);
     const displayProps = { ...fieldProps, text: labels[value], icon: 'chevron-down' };
     if (Platform.OS === 'ios') {
         return <PickerField {...displayProps} onPress={onToggle} />;
     }
+
+    function handleDropdownOpen() {
+        Keyboard.dismiss();
+        setIsDropdownOpen(true);
+    }
+
     return (
-        <PickerField {...displayProps} onPress={() => pickerRef.current.focus()}>
+        <PickerField {...displayProps} isOpen={isDropdownOpen} onPress={() => pickerRef.current.focus()}>
             <View aria-hidden style={styles.anchor}>
                 <OptionPicker
                     ref={pickerRef}
                     labels={labels}
                     value={value}
                     onChange={onChange}
+                    onFocus={handleDropdownOpen}
+                    onBlur={() => setIsDropdownOpen(false)}
                     style={styles.picker}
                 />
             </View>

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../theme';
 import { InlinePicker } from './InlinePicker';
@@ -6,9 +7,6 @@ import { InlinePicker } from './InlinePicker';
 export function ThemedDateTimePicker(pickerProps) {
     const { DateTimePicker } = useServices();
     const { colors, colorScheme } = useTheme();
-    return (
-        <InlinePicker>
-            <DateTimePicker colorScheme={colorScheme} accentColor={colors.primary} {...pickerProps} />
-        </InlinePicker>
-    );
+    const picker = <DateTimePicker colorScheme={colorScheme} accentColor={colors.primary} {...pickerProps} />;
+    return Platform.OS === 'android' ? picker : <InlinePicker>{picker}</InlinePicker>;
 }

@@ -16,7 +16,8 @@ export function ToastCard({ message, isError, onUndo }) {
                     {message}
                 </AppText>
                 {onUndo && (
-                    <PressableArea onPress={onUndo} style={styles.undoButton}>
+                    // The toast's swipe gesture would otherwise cancel a tap that moves two points.
+                    <PressableArea cancelable={false} onPress={onUndo} style={styles.undoButton}>
                         <AppText weight="semiBold" color="inversePrimary" isDense style={styles.undoLabel}>
                             Undo
                         </AppText>

@@ -37,6 +37,7 @@ export { SelectField } from './SelectField';
 export { SelectionMark } from './SelectionMark';
 export { StackHeader } from './StackHeader';
 export { TabHeader } from './TabHeader';
+export { TAB_LIST_ROLE, TAB_ROLE } from './tabRoles';
 export { TextButton } from './TextButton';
 export { TextField, URL_INPUT_PROPS } from './TextField';
 export { ThemedDateTimePicker } from './ThemedDateTimePicker';

@@ -6,7 +6,7 @@ import { RADII, SIZES, SPACING, createStyleHook } from '../../theme';
 import { getAccessibilityActionProps } from '../../utils/accessibilityActions';
 import { AppText, GroupCell, Icon, IconButton, PressableArea } from '../common';
 
-export function CvLinkRow({ link, isFirst, isLast, onOpen, onCopy, onOpenMenu, onMoveBy }) {
+export function CvLinkRow({ link, isFirst, isLast, canStartDrag, onOpen, onCopy, onOpenMenu, onMoveBy }) {
     const styles = useStyles();
     const { isNarrow } = useWindowLayout();
     const startDrag = useReorderableDrag();
@@ -22,7 +22,7 @@ export function CvLinkRow({ link, isFirst, isLast, onOpen, onCopy, onOpenMenu, o
                 testID="drag-handle"
                 aria-hidden
                 accessible={false}
-                onPressIn={startDrag}
+                onPressIn={() => canStartDrag() && startDrag()}
                 style={styles.handle}
             >
                 <Icon name="menu" color={isDragged ? 'primary' : 'onSurfaceMuted'} />

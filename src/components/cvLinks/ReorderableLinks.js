@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import { moveLink } from '../../domain/cvLinks';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -7,18 +8,24 @@ import { SIZES } from '../../theme';
 import { ADD_BUTTON_CLEARANCE, Footnote } from '../common';
 import { CvLinkRow } from './CvLinkRow';
 
-const LIFTED_ROW_STYLE = { opacity: 1 };
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 /** `onMove(link, targetIndex)` resolves once the new order is stored or has failed. */
 export function ReorderableLinks({ links, header, onOpen, onCopy, onOpenMenu, onMove }) {
     const { pagePadding } = useWindowLayout();
     // The dropped order is shown during the write. After it, `links` is right whatever the outcome.
     const [droppedLinks, setDroppedLinks] = useState(null);
+    // A drag that started after a quick tap had ended would never be released.
+    const isFingerDown = useSharedValue(false);
     // Limiting the drag gesture to the handles' column leaves the rest of the list free to scroll.
     const handleColumnWidth = pagePadding.paddingHorizontal + SIZES.touchTarget;
     const panGesture = useMemo(
-        () => Gesture.Pan().hitSlop({ left: 0, width: handleColumnWidth }),
-        [handleColumnWidth],
+        () =>
+            Gesture.Pan()
+                .hitSlop({ left: 0, width: handleColumnWidth })
+                .onTouchesDown(() => isFingerDown.set(true))
+                .onTouchesUp(() => isFingerDown.set(false)),
+        [handleColumnWidth, isFingerDown],
     );
 
     async function handleReorder({ from, to }) {
@@ -33,6 +40,7 @@ export function ReorderableLinks({ links, header, onOpen, onCopy, onOpenMenu, on
                 link={link}
                 isFirst={index === 0}
                 isLast={index === links.length - 1}
+                canStartDrag={() => isFingerDown.get()}
                 onOpen={() => onOpen(link)}
                 onCopy={() => onCopy(link)}
                 onOpenMenu={() => onOpenMenu(link)}
@@ -47,7 +55,8 @@ export function ReorderableLinks({ links, header, onOpen, onCopy, onOpenMenu, on
             renderItem={renderItem}
             keyExtractor={link => link.id}
             panGesture={panGesture}
-            cellAnimations={LIFTED_ROW_STYLE}
+            cellAnimations={DRAGGED_ROW_STYLE}
+            autoscrollThreshold={0.15}
             shouldUpdateActiveItem
             onReorder={handleReorder}
             ListHeaderComponent={header}

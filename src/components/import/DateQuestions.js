@@ -33,6 +33,7 @@ export function InvalidDatesSwitch({ rowCount, isOn, onChange }) {
                 subtitle={`For ${formatCount(rowCount, 'row')} with a missing, unreadable or future date`}
                 trailing={
                     <Switch
+                        accessible
                         accessibilityLabel={title}
                         value={isOn}
                         onValueChange={onChange}

@@ -20,7 +20,6 @@ export function DeleteAllDialog({ dataSummary, onConfirm, onCancel }) {
         >
             <TextField
                 label={`Type ${CONFIRMATION_WORD} to confirm`}
-                value={typedText}
                 onChangeText={setTypedText}
                 autoCapitalize="characters"
                 autoCorrect={false}

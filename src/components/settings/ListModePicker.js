@@ -9,7 +9,7 @@ function TextLine({ width, color }) {
     return <View style={[styles.textLine, { width, backgroundColor: color }]} />;
 }
 
-function FullPicture({ strongColor, faintColor }) {
+function FullThumbnail({ strongColor, faintColor }) {
     const styles = useStyles();
     return [0, 1].map(rowIndex => (
         <View key={rowIndex} style={styles.fullRow}>
@@ -23,7 +23,7 @@ function FullPicture({ strongColor, faintColor }) {
     ));
 }
 
-function CompactPicture({ strongColor, faintColor }) {
+function CompactThumbnail({ strongColor, faintColor }) {
     const styles = useStyles();
     return [0, 1, 2, 3, 4].map(rowIndex => (
         <View key={rowIndex} style={styles.compactRow}>
@@ -33,7 +33,7 @@ function CompactPicture({ strongColor, faintColor }) {
     ));
 }
 
-const PICTURES = { full: FullPicture, compact: CompactPicture };
+const THUMBNAILS = { full: FullThumbnail, compact: CompactThumbnail };
 
 export function ListModePicker({ selectedMode, onSelect }) {
     const styles = useStyles();
@@ -41,7 +41,7 @@ export function ListModePicker({ selectedMode, onSelect }) {
     return (
         <View role="radiogroup" style={styles.options}>
             {LIST_MODES.map(mode => {
-                const Picture = PICTURES[mode];
+                const Thumbnail = THUMBNAILS[mode];
                 const isSelected = mode === selectedMode;
                 return (
                     <PressableArea
@@ -51,8 +51,8 @@ export function ListModePicker({ selectedMode, onSelect }) {
                         onPress={() => onSelect(mode)}
                         style={styles.option}
                     >
-                        <View style={[styles.picture, isSelected && styles.selectedPicture]}>
-                            <Picture
+                        <View style={[styles.thumbnail, isSelected && styles.selectedThumbnail]}>
+                            <Thumbnail
                                 strongColor={isSelected ? colors.primary : tones.neutral.dot}
                                 faintColor={isSelected ? colors.primaryMuted : colors.outline}
                             />
@@ -79,7 +79,7 @@ const useStyles = createStyleHook(({ colors }) => ({
         paddingVertical: SPACING.md,
     },
     option: { flex: 1, minHeight: SIZES.touchTarget, gap: 6 },
-    picture: {
+    thumbnail: {
         height: 88,
         justifyContent: 'space-between',
         padding: SPACING.md,
@@ -88,7 +88,7 @@ const useStyles = createStyleHook(({ colors }) => ({
         borderColor: colors.background,
         backgroundColor: colors.background,
     },
-    selectedPicture: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+    selectedThumbnail: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
     textLine: { height: 5, borderRadius: RADII.pill },
     fullRow: { flexDirection: 'row', gap: SPACING.sm },
     fullLines: { flex: 1, gap: 5 },

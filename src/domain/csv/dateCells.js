@@ -48,8 +48,8 @@ function parseUnambiguousDate([first, second, third]) {
     return createCalendarDate(third, getMonthNumber(second), first);
 }
 
-/** Reads `cell` in both date orders. A reading is a calendar date, or null when it is not one. */
-export function parseDateReadings(cell) {
+/** Reads `cell` in both date orders. A candidate is a calendar date, or null when it is not one. */
+export function parseDateCandidates(cell) {
     if (SERIAL_PATTERN.test(cell)) {
         const calendarDate = addCalendarDays(SERIAL_EPOCH, parseInt(cell, 10));
         return { dayFirst: calendarDate, monthFirst: calendarDate };
@@ -67,7 +67,7 @@ export function parseDateReadings(cell) {
 }
 
 export function isDateCell(cell) {
-    return chooseReading(parseDateReadings(cell), null) !== null;
+    return selectCandidate(parseDateCandidates(cell), null) !== null;
 }
 
 /**
@@ -87,16 +87,16 @@ export function isAmbiguous({ dayFirst, monthFirst }) {
 }
 
 /** Returns the order that the file's dates prove, or null when they prove neither or both. */
-export function detectDateOrder(readingsList) {
-    const provesDayFirst = readingsList.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
-    const provesMonthFirst = readingsList.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
+export function detectDateOrder(candidatesList) {
+    const provesDayFirst = candidatesList.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
+    const provesMonthFirst = candidatesList.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
     if (provesDayFirst === provesMonthFirst) {
         return null;
     }
     return provesDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
-/** Returns the reading in `dateOrder`, or else any valid one. */
-export function chooseReading(readings, dateOrder) {
-    return readings[dateOrder] ?? readings.dayFirst ?? readings.monthFirst;
+/** Returns the candidate in `dateOrder`, or else any valid one. */
+export function selectCandidate(candidates, dateOrder) {
+    return candidates[dateOrder] ?? candidates.dayFirst ?? candidates.monthFirst;
 }

@@ -3,11 +3,11 @@ import { getLatestDateApplied } from '../applications';
 import { isPlaceholder } from './cells';
 import { REQUIRED_IMPORT_FIELDS, findExtraColumns, matchColumns } from './columns';
 import {
-    chooseReading,
+    selectCandidate,
     detectDateOrder,
     expandLeadingYears,
     isAmbiguous,
-    parseDateReadings,
+    parseDateCandidates,
 } from './dateCells';
 import { convertRow, getCell, getOverflowCells } from './rowFields';
 import { getStatusKey, indexStatusWords } from './statusWords';
@@ -31,15 +31,15 @@ function getDateError(cell, calendarDate, latestDate) {
 
 /** Resolves the date column. `ambiguousDate` is an example to ask about when the file proves no order. */
 function resolveDates(cells, chosenOrder, today) {
-    const readingsList = expandLeadingYears(cells).map(parseDateReadings);
-    const detectedOrder = detectDateOrder(readingsList);
-    const ambiguousIndex = detectedOrder === null ? readingsList.findIndex(isAmbiguous) : -1;
+    const candidatesList = expandLeadingYears(cells).map(parseDateCandidates);
+    const detectedOrder = detectDateOrder(candidatesList);
+    const ambiguousIndex = detectedOrder === null ? candidatesList.findIndex(isAmbiguous) : -1;
     const latestDate = getLatestDateApplied(today);
     return {
         ambiguousDate:
-            ambiguousIndex === -1 ? null : { cell: cells[ambiguousIndex], ...readingsList[ambiguousIndex] },
+            ambiguousIndex === -1 ? null : { cell: cells[ambiguousIndex], ...candidatesList[ambiguousIndex] },
         dates: cells.map((cell, rowIndex) => {
-            const calendarDate = chooseReading(readingsList[rowIndex], detectedOrder ?? chosenOrder);
+            const calendarDate = selectCandidate(candidatesList[rowIndex], detectedOrder ?? chosenOrder);
             return { cell, calendarDate, error: getDateError(cell, calendarDate, latestDate) };
         }),
     };

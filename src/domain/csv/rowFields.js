@@ -2,7 +2,7 @@ import { truncateText } from '../../utils/text';
 import { normalizeUrl } from '../../utils/urls';
 import { MAX_LENGTHS } from '../constants';
 import { isPlaceholder, normalizeWords } from './cells';
-import { isConveyedByMapping } from './statusWords';
+import { isMappingLossless } from './statusWords';
 
 const FALSE_WORDS = ['no', 'n', 'false', '0', 'active', 'not archived'];
 const TRUE_WORDS = ['yes', 'y', 'true', '1', 'x', 'archived'];
@@ -49,26 +49,26 @@ function parsePostingUrl(cell) {
     return url !== null && url.length <= MAX_LENGTHS.postingUrl ? url : '';
 }
 
-function hasArchiveRemark(cell) {
+function hasUnrecognizedArchiveValue(cell) {
     return (
         !isUnset(cell) && !isOneOf(cell, [...TRUE_WORDS, ...AUTOMATIC_REASON_WORDS, ...MANUAL_REASON_WORDS])
     );
 }
 
 /** Returns the matched columns whose cell says more than its field can hold. */
-function findUnconveyedColumns(row, columnIndexes, statusWord, postingUrl) {
+function findLossyColumns(row, columnIndexes, statusWord, postingUrl) {
     const archiveColumns = [columnIndexes.archived, columnIndexes.archiveReason];
     return [
-        ...(isConveyedByMapping(statusWord) ? [] : [columnIndexes.status]),
+        ...(isMappingLossless(statusWord) ? [] : [columnIndexes.status]),
         ...(postingUrl === '' ? [columnIndexes.postingUrl] : []),
-        ...archiveColumns.filter(columnIndex => hasArchiveRemark(getCell(row, columnIndex))),
+        ...archiveColumns.filter(columnIndex => hasUnrecognizedArchiveValue(getCell(row, columnIndex))),
     ];
 }
 
 /** Converts an importable row to an application's fields, and names the fields that were cut to fit. */
 export function convertRow(row, { headers, columnIndexes, extraColumns, statusWord, dateApplied }) {
     const postingUrl = parsePostingUrl(getCell(row, columnIndexes.postingUrl));
-    const noteLines = [...findUnconveyedColumns(row, columnIndexes, statusWord, postingUrl), ...extraColumns]
+    const noteLines = [...findLossyColumns(row, columnIndexes, statusWord, postingUrl), ...extraColumns]
         .filter(columnIndex => getCell(row, columnIndex) !== '')
         .map(columnIndex => `${headers[columnIndex]}: ${getCell(row, columnIndex)}`);
     const noteCells = [getCell(row, columnIndexes.notes), ...getOverflowCells(row, headers)];

@@ -72,7 +72,7 @@ export function recognizeStatus(statusKey) {
     return KEYWORD_RULES.find(([, pattern]) => pattern.test(keywords))?.[0] ?? null;
 }
 
-export function isConveyedByMapping({ key, mapping }) {
+export function isMappingLossless({ key, mapping }) {
     return key === '' || STATUS_SYNONYMS[mapping].includes(key);
 }
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -7,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ToastCard } from '../../components/common';
 import { selectToast, toastDismissed } from '../../store/slices/toastSlice';
 import { undoChange } from '../../store/thunks/applicationThunks';
-import { ANIMATION_DURATION_MS } from '../../theme';
+import { ANIMATION_DURATION_MS, SPACING } from '../../theme';
 
 const VISIBLE_MS = 3000;
 const EXTENDED_VISIBLE_MS = 8000;
@@ -20,7 +21,12 @@ const TOAST_CONFIG = { card: ({ isVisible, props }) => isVisible && <ToastCard {
 export function ToastHost() {
     const dispatch = useDispatch();
     const toast = useSelector(selectToast);
-    const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
+    // The library avoids the keyboard only on iOS.
+    const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+    const bottomOffset = Math.max(
+        useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE,
+        keyboardHeight + SPACING.sm,
+    );
     const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
     useEffect(() => {

@@ -31,7 +31,6 @@ export const selectInsights = createSelector([selectApplications, selectToday], 
 
 export const selectApplication = (state, applicationId) => selectApplicationsById(state).get(applicationId);
 export const selectReminder = (state, reminderId) => findById(selectReminders(state), reminderId);
-export const selectCvLink = (state, linkId) => findById(selectCvLinks(state), linkId);
 
 export const selectImportPlan = createSelector(
     [selectSpreadsheetImport, selectApplications, selectToday],

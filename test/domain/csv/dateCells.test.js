@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {
-    chooseReading,
+    selectCandidate,
     detectDateOrder,
     isAmbiguous,
-    parseDateReadings,
+    parseDateCandidates,
 } from '../../../src/domain/csv/dateCells';
 import { isCalendarDate } from '../../../src/utils/dates';
 import { createTextArbitrary, getRunParameters } from '../../support/arbitraries';
@@ -27,13 +27,13 @@ test.each([
     '14th of September 2026',
     '46279',
 ])('reads %p as 14 September 2026', cell => {
-    expect(chooseReading(parseDateReadings(cell), null)).toBe('2026-09-14');
+    expect(selectCandidate(parseDateCandidates(cell), null)).toBe('2026-09-14');
 });
 
 test.each(['8/82026', '31/02/2026', '13/13/2026', '14 Sep', 'Sep 2026', '1/2/3', 'last week', '14 Foo 2026'])(
     'cannot read %p',
     cell => {
-        expect(chooseReading(parseDateReadings(cell), 'dayFirst')).toBeNull();
+        expect(selectCandidate(parseDateCandidates(cell), 'dayFirst')).toBeNull();
     },
 );
 
@@ -43,7 +43,7 @@ test.each([
     ['2026-03-04', false],
     ['3 Apr 26', false],
 ])('the ambiguity of %p is %p', (cell, expected) => {
-    expect(isAmbiguous(parseDateReadings(cell))).toBe(expected);
+    expect(isAmbiguous(parseDateCandidates(cell))).toBe(expected);
 });
 
 test.each([
@@ -52,15 +52,15 @@ test.each([
     [['03/04/2026', '2026-04-25', '25 Apr 2026'], null],
     [['25/04/2026', '04/25/2026'], null],
 ])('the dates %p prove the order %p', (cells, expectedOrder) => {
-    expect(detectDateOrder(cells.map(parseDateReadings))).toBe(expectedOrder);
+    expect(detectDateOrder(cells.map(parseDateCandidates))).toBe(expectedOrder);
 });
 
 test('any cell gives calendar dates or null', () => {
     const fragments = ['2026', '31', '02', '1', '0', '/', '-', '.', ' ', 'Feb', 'may', 'T', ':', 'pm'];
     fc.assert(
         fc.property(fc.oneof(createTextArbitrary(fragments, 7), fc.string({ unit: 'binary' })), cell =>
-            Object.values(parseDateReadings(cell)).every(
-                reading => reading === null || isCalendarDate(reading),
+            Object.values(parseDateCandidates(cell)).every(
+                candidate => candidate === null || isCalendarDate(candidate),
             ),
         ),
         getRunParameters(3000),

@@ -146,7 +146,7 @@ describe('selection', () => {
     test.each([
         ['search', () => fillField('Search', 'engineer'), ['Analyst', 'Designer', 'Writer']],
         ['filter', () => pressButton('Interview, 1'), ['Analyst', 'Designer', 'Writer']],
-        ['segment', () => pressTab(/Archived/).then(() => pressElement(getRow('Writer'))), ACTIVE_TITLES],
+        ['segment', () => pressTab(/^Archived \(/).then(() => pressElement(getRow('Writer'))), ACTIVE_TITLES],
     ])('does not delete the records that the %s hides', async (_, hideRecords, expectedTitles) => {
         const device = await renderApp({ applications });
         await selectAllRows();

@@ -108,7 +108,7 @@ describe('rows', () => {
 
 test('the segment and the filter persist across a restart', async () => {
     const device = await renderApp({ applications });
-    await pressTab(/Archived/);
+    await pressTab(/^Archived \(/);
     await pressButton('Declined, 1');
 
     await restartApp(device);

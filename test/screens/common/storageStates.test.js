@@ -71,7 +71,7 @@ test('the banner for corrupt data can be dismissed', async () => {
 test('the app recovers from a rendering error with its data', async () => {
     await renderApp({ applications });
     console.error.mockImplementation(() => {});
-    const brokenFormatter = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+    const brokenFormatter = jest.spyOn(Date.prototype, 'getMinutes').mockImplementation(() => {
         throw new Error('Simulated rendering error');
     });
     await openApplication('Designer');

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { DeleteApplicationsDialog } from '../../../components/applications/DeleteApplicationsDialog';
-import { createSwipeGroup } from '../../../components/applications/SwipeableRow';
+import { LeavingItem } from '../../../components/applications/LeavingItem';
 import { ADD_BUTTON_CLEARANCE, SectionHeader } from '../../../components/common';
 import { ROUTES } from '../../../config/routeNames';
 import { useLeavingRows } from '../../../hooks/useLeavingRows';
 import { useListScrollPosition } from '../../../hooks/useListScrollPosition';
+import { useListSwipe } from '../../../hooks/useListSwipe';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { selectListItems, selectViewKey } from '../../../store/selectors/listSelectors';
 import {
@@ -22,6 +25,10 @@ import { formatNumber } from '../../../utils/text';
 import { ApplicationListItem } from './ApplicationListItem';
 import { ListEmptyState } from './ListEmptyState';
 import { OtherSegmentMatches } from './OtherSegmentMatches';
+
+// Rows outside the screen render on every change of filter, search or mode, so few are kept.
+const DRAW_DISTANCE = 150;
+const MAX_POOLED_ROW_COUNT = 6;
 
 function useRowHandlers(onDelete) {
     const dispatch = useDispatch();
@@ -63,31 +70,34 @@ export function ApplicationList({ header }) {
         listMode,
         createdApplicationId,
     });
-    const [swipeGroup] = useState(createSwipeGroup);
+    const { swipeGroup, swipeGesture, handleTouchCapture } = useListSwipe(!isSelecting);
     const [applicationToDelete, setApplicationToDelete] = useState(null);
     const handlers = useRowHandlers(setApplicationToDelete);
 
     useEffect(() => swipeGroup.closeOpenRow(), [swipeGroup, isSelecting, listMode, viewKey]);
 
     const renderItem = useCallback(
-        ({ item }) =>
-            item.type === 'header' ? (
-                <SectionHeader
-                    title={formatMonth(item.month)}
-                    detail={formatNumber(item.rowCount)}
-                    isTight={item.isFirst}
-                />
-            ) : (
-                <ApplicationListItem
-                    application={item.application}
-                    isFirst={item.isFirst}
-                    isLast={item.isLast}
-                    isLeaving={item.isLeaving}
-                    listMode={listMode}
-                    swipeGroup={swipeGroup}
-                    handlers={handlers}
-                />
-            ),
+        ({ item }) => {
+            const content =
+                item.type === 'header' ? (
+                    <SectionHeader
+                        title={formatMonth(item.month)}
+                        detail={formatNumber(item.rowCount)}
+                        isTight={item.isFirst}
+                    />
+                ) : (
+                    <ApplicationListItem
+                        application={item.application}
+                        isFirst={item.isFirst}
+                        isLast={item.isLast}
+
+                        listMode={listMode}
+                        swipeGroup={swipeGroup}
+                        handlers={handlers}
+                    />
+                );
+            return item.isLeaving ? <LeavingItem>{content}</LeavingItem> : content;
+        },
         [handlers, listMode, swipeGroup],
     );
 
@@ -108,25 +118,35 @@ export function ApplicationList({ header }) {
     const hasRows = items.length > 0;
     return (
         <>
-            <FlashList
-                ref={listRef}
-                testID="application-list"
-                data={items}
-                renderItem={renderItem}
-                keyExtractor={getItemKey}
-                getItemType={item => item.type}
-                ListHeaderComponent={header}
-                ListEmptyComponent={EmptyList}
-                ListFooterComponent={hasRows ? OtherSegmentMatches : null}
-                keyboardDismissMode="on-drag"
-                keyboardShouldPersistTaps="handled"
-                onScroll={handleScroll}
-                contentContainerStyle={{
-                    ...pagePadding,
-                    flexGrow: 1,
-                    paddingBottom: hasRows ? ADD_BUTTON_CLEARANCE : 0,
-                }}
-            />
+            <GestureDetector gesture={swipeGesture}>
+                <View
+                    collapsable={false}
+                    onStartShouldSetResponderCapture={handleTouchCapture}
+                    style={styles.container}
+                >
+                    <FlashList
+                        ref={listRef}
+                        testID="application-list"
+                        data={items}
+                        renderItem={renderItem}
+                        keyExtractor={getItemKey}
+                        getItemType={item => item.type}
+                        drawDistance={DRAW_DISTANCE}
+                        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
+                        ListHeaderComponent={header}
+                        ListEmptyComponent={EmptyList}
+                        ListFooterComponent={hasRows ? OtherSegmentMatches : null}
+                        keyboardDismissMode="on-drag"
+                        keyboardShouldPersistTaps="handled"
+                        onScroll={handleScroll}
+                        contentContainerStyle={{
+                            ...pagePadding,
+                            flexGrow: 1,
+                            paddingBottom: hasRows ? ADD_BUTTON_CLEARANCE : 0,
+                        }}
+                    />
+                </View>
+            </GestureDetector>
             {applicationToDelete && (
                 <DeleteApplicationsDialog
                     applications={[applicationToDelete]}
@@ -137,3 +157,7 @@ export function ApplicationList({ header }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    container: { flex: 1 },
+});

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ApplicationRow } from '../../../components/applications/ApplicationRow';
-import { CollapsibleRow } from '../../../components/applications/CollapsibleRow';
 import { GroupCell } from '../../../components/common';
 import { selectSelectedIdSet } from '../../../store/selectors/listSelectors';
 import { selectDisplayState, selectNextReminder } from '../../../store/selectors/reminderSelectors';
@@ -25,7 +24,6 @@ export const ApplicationListItem = memo(function ApplicationListItem({
     application,
     isFirst,
     isLast,
-    isLeaving,
     ...rowProps
 }) {
     const { fireAt, today, ...rowState } = useSelector(
@@ -34,14 +32,12 @@ export const ApplicationListItem = memo(function ApplicationListItem({
     );
     return (
         <GroupCell isFirst={isFirst} isLast={isLast}>
-            <CollapsibleRow isLeaving={isLeaving}>
-                <ApplicationRow
-                    application={application}
-                    reminderTime={fireAt && formatTimestamp(fireAt, today)}
-                    {...rowState}
-                    {...rowProps}
-                />
-            </CollapsibleRow>
+            <ApplicationRow
+                application={application}
+                reminderTime={fireAt && formatTimestamp(fireAt, today)}
+                {...rowState}
+                {...rowProps}
+            />
         </GroupCell>
     );
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SearchField } from '../../../components/applications/SearchField';
@@ -25,12 +26,17 @@ export function ListToolbar({ style }) {
     const hasRows = useSelector(selectEmptyStateName) === null;
     const isSelecting = useSelector(selectIsSelecting);
     const { nextMode, icon, label } = MODE_SWITCHES[useSelector(selectListMode)];
-    if (!hasRows && query === '') {
+    const [isSearchFocused, setIsSearchFocused] = useState(false);
+    if (!hasRows && query === '' && !isSearchFocused) {
         return null;
     }
     return (
         <View style={[styles.toolbar, style]}>
-            <SearchField query={query} onChange={nextQuery => dispatch(queryChanged(nextQuery))} />
+            <SearchField
+                query={query}
+                onFocusChange={setIsSearchFocused}
+                onChange={nextQuery => dispatch(queryChanged(nextQuery))}
+            />
             <View style={styles.buttons}>
                 <IconButton
                     icon={icon}
