@@ -1,4 +1,5 @@
 import { createRepository } from '../src/repository/repository';
+import { simulateFontScale } from './preview/simulateFontScale';
 import { generateDocuments } from './sampleData/generatedData';
 import { createSampleDocuments } from './sampleData/sampleData';
 
@@ -16,7 +17,7 @@ async function replaceStoredData(storage, dataSet, seed) {
     }
 }
 
-/** Applies `data`, `seed`, `permission` and `failRead` once, and removes them so that a reload is a restart. */
+/** Applies the address's parameters. Those that change stored state are removed, so that a reload is a restart. */
 export async function applyLaunchParameters({ backend, storage, system }) {
     const url = new URL(location.href);
 
@@ -38,6 +39,9 @@ export async function applyLaunchParameters({ backend, storage, system }) {
     }
     if (failingKey !== null) {
         backend.failNextRead(failingKey);
+    }
+    if (url.searchParams.has('fontScale')) {
+        simulateFontScale(Number(url.searchParams.get('fontScale')));
     }
     history.replaceState(null, '', url);
 }

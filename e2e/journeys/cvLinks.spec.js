@@ -83,7 +83,8 @@ test('a long list scrolls while a link is held at its edge', async ({ page }) =>
     );
     const touch = await startTouch(await openFirstHandle(page));
 
-    await touch.moveBy({ y: 640 });
+    await touch.moveBy({ y: 600 });
+    await touch.moveBy({ y: 60 });
 
     await expect(page.getByRole('link', { name: 'Link 15' })).toBeInViewport();
 });

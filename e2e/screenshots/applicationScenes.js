@@ -1,12 +1,6 @@
 const { failNextWrite, getRow, restartWithRecords } = require('../support/app');
-const {
-    fillField,
-    foregroundApp,
-    loadLongText,
-    openFirstApplication,
-    openTab,
-    pressButton,
-} = require('./sceneSteps');
+const { loadLongText } = require('../support/longText');
+const { fillField, foregroundApp, openFirstApplication, openTab, pressButton } = require('./sceneSteps');
 
 function loadEveryReminderState(page) {
     return restartWithRecords(page, 'reminders', ([pending, past]) => [

@@ -1,8 +1,9 @@
 const { failNextWrite, getRow, restartWithRecords, restartWithStoredText } = require('../support/app');
+const { loadLongText } = require('../support/longText');
 const { dragBy, longPress } = require('../support/touch');
-const { fillField, loadLongText, openTab, pressButton } = require('./sceneSteps');
+const { fillField, openTab, pressButton } = require('./sceneSteps');
 
-const swipeRow = page => dragBy(getRow(page, 'Product Engineer'), { x: -140 });
+const swipeRow = page => dragBy(getRow(page, 'Backend Developer at Northwind'), { x: -140 });
 
 async function selectRows(page) {
     await longPress(getRow(page, 'Product Engineer'));
@@ -30,6 +31,11 @@ module.exports = {
     'list-search': { steps: [searchFor('northwind')] },
     'list-long-text': { steps: [loadLongText] },
     'list-compact-long-text': { steps: [loadLongText, pressButton('Compact view')] },
+    'list-large-text': { parameters: { data: 3000, fontScale: 1.3 }, steps: [loadLongText] },
+    'list-compact-large-text': {
+        parameters: { fontScale: 1.3 },
+        steps: [loadLongText, pressButton('Compact view')],
+    },
     'empty-first-launch': { parameters: { data: 'empty' } },
     'empty-archived': { parameters: { data: 'empty' }, steps: [openArchived] },
     'empty-active': {

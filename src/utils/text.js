@@ -69,6 +69,11 @@ export function formatList(items) {
     return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+/** Keeps a short phrase, such as a date, on one line. */
+export function preventLineBreaks(phrase) {
+    return phrase.replace(/ /g, '\u00A0');
+}
+
 /** Joins `parts` with " · ". A left-to-right mark keeps them in order around right-to-left text. */
 export function joinWithDots(parts) {
     return parts.map(part => (RIGHT_TO_LEFT_PATTERN.test(part) ? `\u200E${part}\u200E` : part)).join(' · ');

@@ -31,6 +31,7 @@ export function ApplicationRow({
     canAlert,
     isSelecting,
     isSelected,
+    isNarrow,
     swipeGroup,
     handlers,
 }) {
@@ -85,6 +86,7 @@ export function ApplicationRow({
                     canAlert={canAlert}
                     isSelecting={isSelecting}
                     isSelected={isSelected}
+                    isNarrow={isNarrow}
                     onStatusPress={isSelecting ? toggleSelection : changeStatus}
                 />
             </Pressable>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { formatDaysAgo } from '../../utils/dateLabels';
-import { joinWithDots } from '../../utils/text';
+import { joinWithDots, preventLineBreaks } from '../../utils/text';
 import { AppText, HeaderExtension } from '../common';
 import { CompanyAvatar } from './CompanyAvatar';
 import { StatusSelector } from './StatusSelector';
+
+const MAX_LARGE_TITLE_LENGTH = 50;
 
 /** The top of the detail screen. */
 export function ApplicationSummary({ application, today, onSelectStatus }) {
@@ -15,11 +17,18 @@ export function ApplicationSummary({ application, today, onSelectStatus }) {
                 <View style={styles.identity}>
                     <CompanyAvatar company={company} size={56} />
                     <View style={styles.titles}>
-                        <AppText role="heading" variant="detailTitle" selectable>
+                        <AppText
+                            role="heading"
+                            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'detailTitle'}
+                            selectable
+                        >
                             {title}
                         </AppText>
                         <AppText color="onSurfaceVariant">
-                            {joinWithDots([company, `applied ${formatDaysAgo(dateApplied, today)}`])}
+                            {joinWithDots([
+                                company,
+                                `applied ${preventLineBreaks(formatDaysAgo(dateApplied, today))}`,
+                            ])}
                         </AppText>
                     </View>
                 </View>

@@ -7,6 +7,7 @@ export function CompactRowContent({
     application: { title, company, status },
     isSelecting,
     isSelected,
+    isNarrow,
     onStatusPress,
 }) {
     // The shorter text keeps its width up to a share of the line, and the longer one takes the rest.
@@ -38,7 +39,7 @@ export function CompactRowContent({
                     </AppText>
                 </View>
             </View>
-            <StatusChipButton status={status} onPress={onStatusPress} />
+            <StatusChipButton status={status} hasDot={!isNarrow} onPress={onStatusPress} />
         </View>
     );
 }

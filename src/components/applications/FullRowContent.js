@@ -22,17 +22,21 @@ function FootnoteLine({ icon, color, tone, text }) {
     );
 }
 
-/** The date has no year, because the month header above the row gives it. */
+/** The month header gives the year. On a narrow screen the chip moves down, to leave the title its line. */
 export function FullRowContent({
     application,
     reminderTime,
     canAlert,
     isSelecting,
     isSelected,
+    isNarrow,
     onStatusPress,
 }) {
     const { title, company, dateApplied, status, notes, archivedReason } = application;
     const notesPreview = truncateText(collapseWhitespace(notes), MAX_NOTES_PREVIEW_LENGTH);
+    const statusChip = (
+        <StatusChipButton status={status} hasDot hasChevron={!isSelecting} onPress={onStatusPress} />
+    );
     return (
         <View style={styles.row}>
             <View style={styles.avatar}>
@@ -47,7 +51,7 @@ export function FullRowContent({
                     <AppText weight="semiBold" numberOfLines={2} style={styles.title}>
                         {title}
                     </AppText>
-                    <StatusChipButton status={status} hasChevron={!isSelecting} onPress={onStatusPress} />
+                    {!isNarrow && statusChip}
                 </View>
                 <View style={styles.companyLine}>
                     <AppText
@@ -72,20 +76,25 @@ export function FullRowContent({
                         {notesPreview}
                     </AppText>
                 )}
-                {reminderTime && (
-                    <FootnoteLine
-                        icon={canAlert ? 'bell' : 'bell-off'}
-                        color="primary"
-                        tone={canAlert ? undefined : 'warning'}
-                        text={reminderTime}
-                    />
-                )}
-                {archivedReason && (
-                    <FootnoteLine
-                        icon="archive"
-                        color="onSurfaceMuted"
-                        text={ARCHIVE_REASON_LABELS[archivedReason]}
-                    />
+                {(isNarrow || reminderTime || archivedReason) && (
+                    <View style={styles.footer}>
+                        {isNarrow && statusChip}
+                        {reminderTime && (
+                            <FootnoteLine
+                                icon={canAlert ? 'bell' : 'bell-off'}
+                                color="primary"
+                                tone={canAlert ? undefined : 'warning'}
+                                text={reminderTime}
+                            />
+                        )}
+                        {archivedReason && (
+                            <FootnoteLine
+                                icon="archive"
+                                color="onSurfaceMuted"
+                                text={ARCHIVE_REASON_LABELS[archivedReason]}
+                            />
+                        )}
+                    </View>
                 )}
             </View>
         </View>
@@ -101,5 +110,13 @@ const styles = StyleSheet.create({
     companyLine: { flexDirection: 'row', gap: SPACING.xs },
     shrinkingText: { flexShrink: 1 },
     notes: { marginTop: SPACING.xs },
-    footnote: { flexDirection: 'row', alignItems: 'center', gap: 5, marginTop: 6 },
+    footer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: SPACING.md,
+        rowGap: 6,
+        marginTop: 6,
+    },
+    footnote: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

@@ -8,7 +8,7 @@ import { AppText, PressableArea, ToneDot } from '../common';
 /** The five status filters with their counts. On a narrow screen each takes the width that its text needs. */
 export function StatusBadges({ counts, selectedFilter, onSelect }) {
     const styles = useStyles();
-    const { isNarrow } = useWindowLayout();
+    const { isNarrow, isSingleColumn } = useWindowLayout();
     return (
         <View style={[styles.badges, isNarrow && styles.narrowBadges]}>
             {STATUS_FILTERS.map(filter => {
@@ -33,6 +33,7 @@ export function StatusBadges({ counts, selectedFilter, onSelect }) {
                                 color={isSelected ? 'primary' : 'onSurface'}
                                 isDense
                                 isTabular
+                                style={isSingleColumn && styles.reducedCount}
                             >
                                 {counts[filter]}
                             </AppText>
@@ -43,7 +44,7 @@ export function StatusBadges({ counts, selectedFilter, onSelect }) {
                             color={isSelected ? 'primary' : 'onSurfaceVariant'}
                             isDense
                             numberOfLines={1}
-                            style={isNarrow && styles.narrowLabel}
+                            style={[isNarrow && styles.narrowLabel, isSingleColumn && styles.reducedLabel]}
                         >
                             {STATUS_FILTER_LABELS[filter]}
                         </AppText>
@@ -73,4 +74,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     selectedBadge: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
     countLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     narrowLabel: { fontSize: 11 },
+    // These apply only to enlarged text, which multiplies them.
+    reducedCount: { fontSize: 12 },
+    reducedLabel: { fontSize: 9.5 },
 }));

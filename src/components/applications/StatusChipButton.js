@@ -7,7 +7,7 @@ import { PressableArea, ToneChip } from '../common';
 const TOUCH_PADDING = 11;
 
 /** A row's status chip. Screen readers reach `onPress` through the row's "Change status" action. */
-export function StatusChipButton({ status, hasChevron, onPress }) {
+export function StatusChipButton({ status, onPress, ...chipProps }) {
     return (
         <PressableArea
             testID="status-chip"
@@ -17,12 +17,7 @@ export function StatusChipButton({ status, hasChevron, onPress }) {
             onPress={onPress}
             style={styles.button}
         >
-            <ToneChip
-                label={STATUS_LABELS[status]}
-                tone={STATUS_TONES[status]}
-                hasDot
-                hasChevron={hasChevron}
-            />
+            <ToneChip label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} {...chipProps} />
         </PressableArea>
     );
 }

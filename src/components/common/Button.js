@@ -19,7 +19,7 @@ export function Button({ label, icon, variant = 'primary', disabled, onPress, st
             aria-label={label}
             disabled={disabled}
             onPress={onPress}
-            style={[styles.button, styles[variant], style]}
+            style={[styles.button, styles[variant], icon && styles.iconButton, style]}
         >
             {icon && <Icon name={icon} size={17} color={color} />}
             <AppText weight="semiBold" color={color} isCentered style={styles.label}>
@@ -38,10 +38,11 @@ const useStyles = createStyleHook(({ colors }) => {
             alignItems: 'center',
             justifyContent: 'center',
             gap: SPACING.sm,
-            paddingHorizontal: SPACING.lg,
+            paddingHorizontal: SPACING.sm,
             paddingVertical: SPACING.xs,
             borderRadius: RADII.control,
         },
+        iconButton: { paddingHorizontal: SPACING.lg },
         primary: { backgroundColor: colors.primary },
         destructive: { backgroundColor: colors.error },
         outlined,

@@ -1,13 +1,19 @@
 import { StyleSheet } from 'react-native';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Field, useInputOutlineStyle } from './Field';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 
+// The longest text that fits beside the icon in half of a narrow screen.
+const MAX_NARROW_TEXT_LENGTH = 9;
+
 /** A field that shows `text` and opens a picker. */
 export function PickerField({ label, text, leading, icon, isOpen, isInvalid, onPress, children }) {
     const outlineStyle = useInputOutlineStyle({ isActive: isOpen, isInvalid });
+    const { isNarrow, isSingleColumn } = useWindowLayout();
+    const isCrowded = isNarrow && !isSingleColumn && text.length > MAX_NARROW_TEXT_LENGTH;
     return (
         <Field label={label}>
             <PressableArea
@@ -19,8 +25,8 @@ export function PickerField({ label, text, leading, icon, isOpen, isInvalid, onP
                 style={[outlineStyle, styles.button]}
             >
                 {leading}
-                <AppText style={styles.text}>{text}</AppText>
-                <Icon name={icon} size={17} color="onSurfaceMuted" />
+                <AppText style={[styles.text, isCrowded && styles.crowdedText]}>{text}</AppText>
+                {!isCrowded && <Icon name={icon} size={17} color="onSurfaceMuted" />}
             </PressableArea>
             {children}
         </Field>
@@ -30,4 +36,5 @@ export function PickerField({ label, text, leading, icon, isOpen, isInvalid, onP
 const styles = StyleSheet.create({
     button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     text: { flex: 1 },
+    crowdedText: { fontSize: 14 },
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { EASE_OUT_TIMING, RADII, SIZES, SPACING, createStyleHook } from '../../theme';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
@@ -8,6 +9,7 @@ import { TAB_LIST_ROLE, TAB_ROLE } from './tabRoles';
 /** `segments` are `{ value, label }`. */
 export function SegmentedControl({ segments, selectedValue, onSelect }) {
     const styles = useStyles();
+    const { isSingleColumn } = useWindowLayout();
     const widthPercent = 100 / segments.length;
     const leftPercent = widthPercent * segments.findIndex(segment => segment.value === selectedValue);
     const indicatorStyle = useAnimatedStyle(() => ({
@@ -36,7 +38,7 @@ export function SegmentedControl({ segments, selectedValue, onSelect }) {
                             isDense
                             isTabular
                             numberOfLines={1}
-                            style={styles.label}
+                            style={isSingleColumn ? styles.reducedLabel : styles.label}
                         >
                             {label}
                         </AppText>
@@ -68,4 +70,5 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     },
     segment: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
     label: { fontSize: 14 },
+    reducedLabel: { fontSize: 12 },
 }));

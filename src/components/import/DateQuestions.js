@@ -37,7 +37,7 @@ export function InvalidDatesSwitch({ rowCount, isOn, onChange }) {
                         accessibilityLabel={title}
                         value={isOn}
                         onValueChange={onChange}
-                        thumbColor={colors.surface}
+                        thumbColor={colors.inverseOnSurface}
                         trackColor={{ false: tones.neutral.dot, true: colors.primary }}
                         ios_backgroundColor={tones.neutral.dot}
                     />

@@ -8,6 +8,7 @@ import { IconButton, ListRow } from '../common';
 export function StaleApplicationRow({
     application: { title, company, dateApplied },
     today,
+    hasAvatar,
     onOpen,
     onAddReminder,
     onArchive,
@@ -16,7 +17,7 @@ export function StaleApplicationRow({
     return (
         <View style={styles.row}>
             <ListRow
-                leading={<CompanyAvatar company={company} />}
+                leading={hasAvatar && <CompanyAvatar company={company} />}
                 title={title}
                 titleLineCount={2}
                 subtitle={joinWithDots([company, formatCount(countDaysBetween(dateApplied, today), 'day')])}

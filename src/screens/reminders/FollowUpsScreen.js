@@ -4,6 +4,7 @@ import { ConfirmDialog, EmptyState, Page, StackHeader, VirtualizedSections } fro
 import { StaleApplicationRow } from '../../components/reminders/StaleApplicationRow';
 import { ROUTES } from '../../config/routeNames';
 import { RECENT_DAY_COUNT, STALE_DAY_COUNT } from '../../domain/followUps';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectRemindersByPeriod, selectStaleApplications } from '../../store/selectors/reminderSelectors';
 import { selectToday } from '../../store/slices/clockSlice';
 import { selectIsLoaded } from '../../store/slices/storageSlice';
@@ -32,6 +33,7 @@ function FollowUpsEmptyState() {
 
 export function FollowUpsScreen({ navigation }) {
     const dispatch = useDispatch();
+    const { isNarrow } = useWindowLayout();
     const today = useSelector(selectToday);
     const reminders = useSelector(selectRemindersByPeriod);
     const staleApplications = useSelector(selectStaleApplications);
@@ -44,6 +46,7 @@ export function FollowUpsScreen({ navigation }) {
             <FollowUpRow
                 reminder={reminder}
                 time={time}
+                hasAvatar={!isNarrow}
                 onPress={() => openApplication(reminder.applicationId)}
             />
         );
@@ -54,6 +57,7 @@ export function FollowUpsScreen({ navigation }) {
             <StaleApplicationRow
                 application={application}
                 today={today}
+                hasAvatar={!isNarrow}
                 onOpen={() => openApplication(application.id)}
                 onAddReminder={() =>
                     navigation.navigate(ROUTES.reminderForm, { applicationId: application.id })

@@ -58,7 +58,7 @@ function EmptyList() {
 
 export function ApplicationList({ header }) {
     const dispatch = useDispatch();
-    const { pagePadding } = useWindowLayout();
+    const { pagePadding, isNarrow } = useWindowLayout();
     const viewKey = useSelector(selectViewKey);
     const listMode = useSelector(selectListMode);
     const isSelecting = useSelector(selectIsSelecting);
@@ -92,13 +92,14 @@ export function ApplicationList({ header }) {
                         isLast={item.isLast}
 
                         listMode={listMode}
+                        isNarrow={isNarrow}
                         swipeGroup={swipeGroup}
                         handlers={handlers}
                     />
                 );
             return item.isLeaving ? <LeavingItem>{content}</LeavingItem> : content;
         },
-        [handlers, listMode, swipeGroup],
+        [handlers, isNarrow, listMode, swipeGroup],
     );
 
     // FlashList keeps the first visible key in position. A constant first key lets new rows appear at the
