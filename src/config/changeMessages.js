@@ -1,5 +1,5 @@
 import { isArchiving, isUnarchiving } from '../domain/applicationChanges';
-import { COLLECTION_NAMES } from '../domain/recordSchemas';
+import { COLLECTION_NAMES } from '../domain/documentSchemas';
 import { formatCount, formatList, formatNumber } from '../utils/text';
 import { RECORD_NOUNS, STATUS_LABELS } from './labels';
 

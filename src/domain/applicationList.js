@@ -12,6 +12,11 @@ function getSearchText(application) {
     return searchText;
 }
 
+/** Does the work of the first search ahead of it. */
+export function prepareSearch(applications) {
+    applications.forEach(getSearchText);
+}
+
 export function getSearchTerms(query) {
     return foldText(query).split(/\s+/).filter(Boolean);
 }

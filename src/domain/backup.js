@@ -1,14 +1,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
+import { isTimestamp } from '../utils/dates';
 import { RECOVERY_KEY_PREFIX, SCHEMA_VERSION } from './constants';
 import { FileError, MAX_FILE_BYTE_COUNT, decodeText } from './files';
-import {
-    COLLECTION_NAMES,
-    isNewerVersion,
-    isTimestamp,
-    parsePreferences,
-    partitionRecords,
-} from './recordSchemas';
+import { COLLECTION_NAMES, isNewerVersion, parsePreferences, partitionRecords } from './documentSchemas';
 
 const BACKUP_FORMAT = 'offerbound-backup';
 

@@ -1,11 +1,10 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import * as v from 'valibot';
-import { isCalendarDate, toCalendarDate } from '../utils/dates';
+import { isCalendarDate, isTimestamp, toCalendarDate } from '../utils/dates';
 import { formatNumber, isBlank, normalizeLineEndings } from '../utils/text';
 import { normalizeUrl } from '../utils/urls';
 import { getLatestDateApplied } from './applications';
-import { MAX_LENGTHS } from './constants';
-import { cvLinkTypeSchema, isTimestamp, statusSchema } from './recordSchemas';
+import { CV_LINK_TYPES, MAX_LENGTHS, STATUSES } from './constants';
 
 function limitLength(maxLength) {
     return v.maxLength(
@@ -42,7 +41,7 @@ export function createApplicationFormSchema(now) {
             v.check(isCalendarDate, 'Choose a date'),
             v.maxValue(latestDate, 'Choose a date no later than tomorrow'),
         ),
-        status: statusSchema,
+        status: v.picklist(STATUSES),
         postingUrl: createOptionalUrlSchema(MAX_LENGTHS.postingUrl),
         notes: v.pipe(
             v.string(),
@@ -68,7 +67,7 @@ export function createReminderFormSchema(now) {
 
 export function createCvLinkFormSchema() {
     return v.object({
-        type: cvLinkTypeSchema,
+        type: v.picklist(CV_LINK_TYPES),
         label: createRequiredTextSchema(MAX_LENGTHS.label, 'Enter a label'),
         url: v.pipe(createOptionalUrlSchema(MAX_LENGTHS.url), v.nonEmpty('Enter a URL')),
     });

@@ -1,5 +1,10 @@
 import { SCHEMA_VERSION } from '../domain/constants';
-import { EMPTY_DOCUMENTS, isNewerVersion, parsePreferences, partitionRecords } from '../domain/recordSchemas';
+import {
+    EMPTY_DOCUMENTS,
+    isNewerVersion,
+    parsePreferences,
+    partitionRecords,
+} from '../domain/documentSchemas';
 
 export function serializeDocument(data) {
     return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });

@@ -1,5 +1,5 @@
 import { RECOVERY_KEY_PREFIX } from '../domain/constants';
-import { EMPTY_DOCUMENTS } from '../domain/recordSchemas';
+import { EMPTY_DOCUMENTS } from '../domain/documentSchemas';
 import { parseDocument, serializeDocument } from './documents';
 import { CorruptValueError } from './errors';
 

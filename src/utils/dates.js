@@ -6,6 +6,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 // Both sort chronologically as text.
 
 const CALENDAR_DATE_PATTERN = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const TIMESTAMP_PATTERN =
+    /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?Z$/;
 const MIN_DAYS_IN_MONTH = 28;
 
 export function toCalendarDate(date) {
@@ -19,11 +21,15 @@ export function parseCalendarDate(calendarDate) {
 }
 
 export function isCalendarDate(text) {
-    if (!CALENDAR_DATE_PATTERN.test(text)) {
+    if (typeof text !== 'string' || !CALENDAR_DATE_PATTERN.test(text)) {
         return false;
     }
     const day = Number(text.slice(-2));
     return day <= MIN_DAYS_IN_MONTH || parseCalendarDate(text).getDate() === day;
+}
+
+export function isTimestamp(text) {
+    return typeof text === 'string' && TIMESTAMP_PATTERN.test(text);
 }
 
 export function addCalendarDays(calendarDate, dayCount) {

@@ -5,6 +5,9 @@ import { SPACING } from '../../theme';
 import { GroupCell } from './GroupCell';
 import { SectionHeader } from './SectionHeader';
 
+/** How far beyond the screen a list mounts rows. They render on every change, so it is short. */
+export const LIST_DRAW_DISTANCE = 150;
+
 // Keeping the visible rows in position would hide a new first section.
 const MAINTAIN_POSITION = { disabled: true };
 
@@ -44,6 +47,7 @@ export function VirtualizedSections({ sections, header, emptyState }) {
             renderItem={renderItem}
             keyExtractor={item => item.key}
             getItemType={item => item.type}
+            drawDistance={LIST_DRAW_DISTANCE}
             maintainVisibleContentPosition={MAINTAIN_POSITION}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}

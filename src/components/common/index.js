@@ -44,4 +44,4 @@ export { ThemedDateTimePicker } from './ThemedDateTimePicker';
 export { ToastCard } from './ToastCard';
 export { ToneChip } from './ToneChip';
 export { ToneDot } from './ToneDot';
-export { VirtualizedSections } from './VirtualizedSections';
+export { LIST_DRAW_DISTANCE, VirtualizedSections } from './VirtualizedSections';

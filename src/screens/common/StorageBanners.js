@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/common';
 import { FileTaskDialogs } from '../../components/settings/FileTaskDialogs';
 import { RECORD_NOUNS } from '../../config/labels';
-import { DOCUMENT_NAMES } from '../../domain/recordSchemas';
+import { DOCUMENT_NAMES } from '../../domain/documentSchemas';
 import { useFileTasks } from '../../hooks/useFileTasks';
 import {
     recoveryNoticeDismissed,

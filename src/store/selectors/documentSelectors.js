@@ -3,7 +3,7 @@ import { sortApplications } from '../../domain/applications';
 import { planImport } from '../../domain/csv/importPlan';
 import { sortLinks } from '../../domain/cvLinks';
 import { computeInsights } from '../../domain/insights';
-import { COLLECTION_NAMES } from '../../domain/recordSchemas';
+import { COLLECTION_NAMES } from '../../domain/documentSchemas';
 import { DocumentNotLoadedError } from '../../repository/errors';
 import { findById, indexById } from '../../utils/collections';
 import { selectToday } from '../slices/clockSlice';
@@ -11,7 +11,7 @@ import { selectSpreadsheetImport } from '../slices/spreadsheetImportSlice';
 import { selectIsLoaded, selectLoadStatuses } from '../slices/storageSlice';
 import { createSelector } from './createSelector';
 
-export const selectApplications = state => state.applications;
+const selectApplications = state => state.applications;
 export const selectReminders = state => state.reminders;
 const selectCvLinks = state => state.cvLinks;
 

@@ -1,4 +1,4 @@
-import { EMPTY_DOCUMENTS } from '../../domain/recordSchemas';
+import { EMPTY_DOCUMENTS } from '../../domain/documentSchemas';
 import { isDocumentsAction } from '../actions';
 
 /** A plain reducer, because `createSlice` would deep-freeze thousands of records on launch. */

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { EMPTY_DOCUMENTS } from '../../domain/recordSchemas';
+import { EMPTY_DOCUMENTS } from '../../domain/documentSchemas';
 import { isDocumentsAction } from '../actions';
 
 export const preferencesSlice = createSlice({

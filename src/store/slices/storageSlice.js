@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DOCUMENT_NAMES } from '../../domain/recordSchemas';
+import { DOCUMENT_NAMES } from '../../domain/documentSchemas';
 import { documentsLoaded, documentsReplaced } from '../actions';
 
 /** `loadStatus` is 'pending', 'loaded', 'read_failed' or 'newer_version'. */

@@ -1,6 +1,6 @@
 import { parseBackup, serializeBackup } from '../../domain/backup';
 import { createFileName } from '../../domain/files';
-import { DOCUMENT_NAMES } from '../../domain/recordSchemas';
+import { DOCUMENT_NAMES } from '../../domain/documentSchemas';
 import { DocumentNotLoadedError } from '../../repository/errors';
 import { documentsReplaced } from '../actions';
 import { selectLoadedDocument } from '../selectors/documentSelectors';

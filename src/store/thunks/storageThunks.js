@@ -1,4 +1,4 @@
-import { DOCUMENT_NAMES, EMPTY_DOCUMENTS } from '../../domain/recordSchemas';
+import { DOCUMENT_NAMES, EMPTY_DOCUMENTS } from '../../domain/documentSchemas';
 import { documentsLoaded, documentsReplaced } from '../actions';
 import { selectLoadStatuses } from '../slices/storageSlice';
 import { toastShown } from '../slices/toastSlice';

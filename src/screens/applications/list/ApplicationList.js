@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { DeleteApplicationsDialog } from '../../../components/applications/DeleteApplicationsDialog';
 import { LeavingItem } from '../../../components/applications/LeavingItem';
-import { ADD_BUTTON_CLEARANCE, SectionHeader } from '../../../components/common';
+import { ADD_BUTTON_CLEARANCE, LIST_DRAW_DISTANCE, SectionHeader } from '../../../components/common';
 import { ROUTES } from '../../../config/routeNames';
 import { useLeavingRows } from '../../../hooks/useLeavingRows';
 import { useListScrollPosition } from '../../../hooks/useListScrollPosition';
@@ -27,7 +27,6 @@ import { ListEmptyState } from './ListEmptyState';
 import { OtherSegmentMatches } from './OtherSegmentMatches';
 
 // Rows outside the screen render on every change of filter, search or mode, so few are kept.
-const DRAW_DISTANCE = 150;
 const MAX_POOLED_ROW_COUNT = 6;
 
 function useRowHandlers(onDelete) {
@@ -132,7 +131,7 @@ export function ApplicationList({ header }) {
                         renderItem={renderItem}
                         keyExtractor={getItemKey}
                         getItemType={item => item.type}
-                        drawDistance={DRAW_DISTANCE}
+                        drawDistance={LIST_DRAW_DISTANCE}
                         maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
                         ListHeaderComponent={header}
                         ListEmptyComponent={EmptyList}

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { SearchField } from '../../../components/applications/SearchField';
 import { IconButton } from '../../../components/common';
+import { prepareSearch } from '../../../domain/applicationList';
+import { selectSortedApplications } from '../../../store/selectors/documentSelectors';
 import { selectEmptyStateName } from '../../../store/selectors/listSelectors';
 import {
     queryChanged,
@@ -22,6 +24,7 @@ const MODE_SWITCHES = {
 
 export function ListToolbar({ style }) {
     const dispatch = useDispatch();
+    const store = useStore();
     const query = useSelector(selectQuery);
     const hasRows = useSelector(selectEmptyStateName) === null;
     const isSelecting = useSelector(selectIsSelecting);
@@ -30,11 +33,19 @@ export function ListToolbar({ style }) {
     if (!hasRows && query === '' && !isSearchFocused) {
         return null;
     }
+
+    function handleFocusChange(isFocused) {
+        setIsSearchFocused(isFocused);
+        if (isFocused) {
+            prepareSearch(selectSortedApplications(store.getState()));
+        }
+    }
+
     return (
         <View style={[styles.toolbar, style]}>
             <SearchField
                 query={query}
-                onFocusChange={setIsSearchFocused}
+                onFocusChange={handleFocusChange}
                 onChange={nextQuery => dispatch(queryChanged(nextQuery))}
             />
             <View style={styles.buttons}>
