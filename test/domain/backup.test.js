@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parseBackup, serializeBackup } from '../../src/domain/backup';
 import { FileError, MAX_FILE_BYTE_COUNT } from '../../src/domain/files';
-import { EMPTY_DOCUMENTS } from '../../src/domain/recordSchemas';
+import { EMPTY_DOCUMENTS } from '../../src/domain/documentSchemas';
 import { getRunParameters } from '../support/arbitraries';
 import { encodeText, readTextFixture } from '../support/fixtures';
 

@@ -5,14 +5,16 @@ import { parseCalendarDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import { Footnote, ListRow, OptionList, Section, SectionHeader } from '../common';
 
-const DATE_ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first' };
+const DATE_ORDER_LABELS = { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' };
 
 export function DateOrderQuestion({ ambiguousDate, dateOrder, onSelect }) {
-    const options = Object.entries(DATE_ORDER_LABELS).map(([value, hint]) => ({
-        value,
-        hint,
-        label: formatFullDate(parseCalendarDate(ambiguousDate[value])),
-    }));
+    const options = Object.entries(DATE_ORDER_LABELS)
+        .filter(([value]) => ambiguousDate[value])
+        .map(([value, hint]) => ({
+            value,
+            hint,
+            label: formatFullDate(parseCalendarDate(ambiguousDate[value])),
+        }));
     return (
         <>
             <SectionHeader title={`Which date is ${ambiguousDate.cell}?`} />

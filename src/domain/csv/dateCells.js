@@ -67,19 +67,41 @@ export function parseDateCandidates(cell) {
 }
 
 export function isDateCell(cell) {
-    return selectCandidate(parseDateCandidates(cell), null) !== null;
+    return chooseCandidate(parseDateCandidates(cell), null) !== null;
 }
 
-/**
- * Adds the century to a column of yy-mm-dd dates, which would otherwise read as dd-mm-yy. Such a column's
- * last number takes too many values to be the year, and more than its first number does.
- */
-export function expandLeadingYears(cells) {
+/** Makes a yy-mm-dd `cell` unambiguous. It would otherwise read as dd-mm-yy. */
+export function addCentury(cell) {
+    return SHORT_DATE_PATTERN.test(cell) ? `20${cell}` : cell;
+}
+
+/** True when the last number of a column's short dates takes too many values to be the year. */
+export function isYearFirst(cells) {
     const matches = cells.map(cell => SHORT_DATE_PATTERN.exec(cell)).filter(Boolean);
     const firstNumbers = new Set(matches.map(match => match[1]));
     const lastNumbers = new Set(matches.map(match => match[2]));
-    const isYearFirst = lastNumbers.size > Math.max(firstNumbers.size, MAX_PLAUSIBLE_YEAR_COUNT);
-    return cells.map(cell => (isYearFirst && SHORT_DATE_PATTERN.test(cell) ? `20${cell}` : cell));
+    return lastNumbers.size > Math.max(firstNumbers.size, MAX_PLAUSIBLE_YEAR_COUNT);
+}
+
+/** Returns a cell to ask about when every short date could start with a recent year, or else null. */
+export function findYearFirstAmbiguity(cells, today) {
+    const shortDates = cells.filter(cell => /^\d\d?[./-]\d/.test(cell));
+    const startsWithRecentYear = cell => {
+        const yearCount = Number(today.slice(2, 4)) - parseInt(cell, 10);
+        return yearCount >= 0 && yearCount < MAX_PLAUSIBLE_YEAR_COUNT;
+    };
+    if (!shortDates.every(startsWithRecentYear)) {
+        return null;
+    }
+    const candidatesList = shortDates.map(cell => ({
+        cell,
+        dayFirst: parseDateCandidates(cell).dayFirst,
+        yearFirst: parseDateCandidates(addCentury(cell)).dayFirst,
+    }));
+    return (
+        candidatesList.find(({ dayFirst, yearFirst }) => dayFirst && yearFirst && dayFirst !== yearFirst) ??
+        null
+    );
 }
 
 export function isAmbiguous({ dayFirst, monthFirst }) {
@@ -97,6 +119,6 @@ export function detectDateOrder(candidatesList) {
 }
 
 /** Returns the candidate in `dateOrder`, or else any valid one. */
-export function selectCandidate(candidates, dateOrder) {
+export function chooseCandidate(candidates, dateOrder) {
     return candidates[dateOrder] ?? candidates.dayFirst ?? candidates.monthFirst;
 }

@@ -3,9 +3,11 @@ import { getLatestDateApplied } from '../applications';
 import { isPlaceholder } from './cells';
 import { REQUIRED_IMPORT_FIELDS, findExtraColumns, matchColumns } from './columns';
 import {
-    selectCandidate,
+    addCentury,
+    chooseCandidate,
+    isYearFirst,
     detectDateOrder,
-    expandLeadingYears,
+    findYearFirstAmbiguity,
     isAmbiguous,
     parseDateCandidates,
 } from './dateCells';
@@ -31,15 +33,20 @@ function getDateError(cell, calendarDate, latestDate) {
 
 /** Resolves the date column. `ambiguousDate` is an example to ask about when the file proves no order. */
 function resolveDates(cells, chosenOrder, today) {
-    const candidatesList = expandLeadingYears(cells).map(parseDateCandidates);
+    const hasLeadingYears = isYearFirst(cells);
+    const yearAmbiguity = hasLeadingYears ? null : findYearFirstAmbiguity(cells, today);
+    const readsYearFirst = hasLeadingYears || chosenOrder === 'yearFirst';
+    const candidatesList = (readsYearFirst ? cells.map(addCentury) : cells).map(parseDateCandidates);
     const detectedOrder = detectDateOrder(candidatesList);
     const ambiguousIndex = detectedOrder === null ? candidatesList.findIndex(isAmbiguous) : -1;
     const latestDate = getLatestDateApplied(today);
     return {
         ambiguousDate:
-            ambiguousIndex === -1 ? null : { cell: cells[ambiguousIndex], ...candidatesList[ambiguousIndex] },
+            ambiguousIndex === -1
+                ? yearAmbiguity
+                : { cell: cells[ambiguousIndex], ...candidatesList[ambiguousIndex] },
         dates: cells.map((cell, rowIndex) => {
-            const calendarDate = selectCandidate(candidatesList[rowIndex], detectedOrder ?? chosenOrder);
+            const calendarDate = chooseCandidate(candidatesList[rowIndex], detectedOrder ?? chosenOrder);
             return { cell, calendarDate, error: getDateError(cell, calendarDate, latestDate) };
         }),
     };

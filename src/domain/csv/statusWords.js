@@ -8,8 +8,10 @@ export const STATUS_MAPPINGS = [...STATUSES, 'archived', 'skipped'];
 const MAX_MATCHED_LENGTH = 200;
 const CONTRACTION_PATTERN = /\b(did|do|has|have|is|was|wo)nt\b/g;
 // "Interviewed, no offer yet" has the status that precedes its open question.
-const PENDING_CLAUSE_PATTERN = /\b(no|not)\b.* yet$|\bnot (yet )?(rejected|declined|closed)\b/;
+const PENDING_CLAUSE_PATTERN = /\b(no|not)\b(?!.* not? ).* yet$|\bnot (yet )?(rejected|declined|closed)\b/;
 const NOT_APPLIED_PATTERN = /\b(not|never|un|to be) ?(yet )?(appl(y|ied)|submit(ted)?|sent|started)\b/;
+const SAVED_PATTERN =
+    /\b(saved|to ?(apply|submit)|to ?do|wish ?list|bookmark|draft|applying|researching)|^(will apply|interested|planned|planning|preparing|considering)$/;
 
 // The first matching rule wins, so negations and endings come before the stages that they mention.
 const KEYWORD_RULES = [
@@ -22,17 +24,12 @@ const KEYWORD_RULES = [
         /\bnot (be )?(mov|proceed|progress|advanc|consider|qualif|get\b|pass|a (good )?(fit|match))/,
     ],
     ['declined', /\b(no (offer|interview)|no longer (being |under )?consider|unsuccessful)/],
-    ['declined', /\b(reject|declin|denied|refus|fail|regret|rescind|turned down)/],
-    ['declined', /\b(hired|offered|went with)\b.*(internal|someone|other)/],
+    ['declined', /\b(reject|declin|denied|refus|fail|regret|rescind|turned down|screened out)/],
+    ['declined', /\b(hired|offered|went with)\b.*(internally|internal candidate|someone|other)/],
     ['archived', /\b(no ?(response|reply|answer|news|feedback)|(not|never) hear|not interested)/],
     ['archived', /\b(ghost|withdr|closed|expired|cancel|filled|archived|abandon|no longer)/],
     ['archived', /\baccepted (another|other|(an )?(offer )?elsewhere)/],
     [null, /\b(no|not|never)\b/],
-    [
-        'skipped',
-        /\b(saved|to ?(apply|submit)|to ?do|wish ?list|bookmark|draft|interested|applying|researching)/,
-    ],
-    ['skipped', /^(will apply|planned|planning|preparing|considering)$/],
     ['interview', /\b(awaiting|waiting (for|on)) (an )?offer/],
     ['offer', /\b(offer|hired|negotiat)/],
     ['applied', /^applied on ?site$/],
@@ -65,11 +62,12 @@ export function getStatusKey(cell) {
 /** Returns the mapping for `statusKey`, or null when the word is not recognised. */
 export function recognizeStatus(statusKey) {
     const words = statusKey.slice(0, MAX_MATCHED_LENGTH).replace(CONTRACTION_PATTERN, 'not');
-    if (NOT_APPLIED_PATTERN.test(words)) {
-        return 'skipped';
-    }
-    const keywords = words.replace(PENDING_CLAUSE_PATTERN, 'pending');
-    return KEYWORD_RULES.find(([, pattern]) => pattern.test(keywords))?.[0] ?? null;
+    const keywords = words.replace(NOT_APPLIED_PATTERN, 'pending').replace(PENDING_CLAUSE_PATTERN, 'pending');
+    const mapping = KEYWORD_RULES.find(([, pattern]) => pattern.test(keywords))?.[0] ?? null;
+    // "Assessment not submitted" describes a later stage, and not the application itself.
+    const isLaterStage = mapping === 'interview' || mapping === 'offer';
+    const isUnsent = NOT_APPLIED_PATTERN.test(words) || (mapping !== 'declined' && SAVED_PATTERN.test(words));
+    return isUnsent && !isLaterStage ? 'skipped' : mapping;
 }
 
 export function isMappingLossless({ key, mapping }) {

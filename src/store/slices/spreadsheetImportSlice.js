@@ -15,6 +15,9 @@ export const spreadsheetImportSlice = createSlice({
         importClosed: () => null,
         columnAssigned: ({ options }, { payload: { field, columnIndex } }) => {
             options.columnIndexes = assignColumn(options.columnIndexes, field, columnIndex);
+            if (field === 'dateApplied') {
+                options.dateOrder = null;
+            }
         },
         statusWordMapped: ({ options }, { payload: { statusKey, mapping } }) => {
             options.statusOverrides.push([statusKey, mapping]);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {
-    selectCandidate,
+    chooseCandidate,
     detectDateOrder,
     isAmbiguous,
     parseDateCandidates,
@@ -27,13 +27,13 @@ test.each([
     '14th of September 2026',
     '46279',
 ])('reads %p as 14 September 2026', cell => {
-    expect(selectCandidate(parseDateCandidates(cell), null)).toBe('2026-09-14');
+    expect(chooseCandidate(parseDateCandidates(cell), null)).toBe('2026-09-14');
 });
 
 test.each(['8/82026', '31/02/2026', '13/13/2026', '14 Sep', 'Sep 2026', '1/2/3', 'last week', '14 Foo 2026'])(
     'cannot read %p',
     cell => {
-        expect(selectCandidate(parseDateCandidates(cell), 'dayFirst')).toBeNull();
+        expect(chooseCandidate(parseDateCandidates(cell), 'dayFirst')).toBeNull();
     },
 );
 

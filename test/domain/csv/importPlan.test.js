@@ -46,6 +46,19 @@ test('a status word follows the mapping that the user chose', () => {
     ).toMatchObject([{ status: 'declined', notes: 'Status: Absage' }]);
 });
 
+test('a short date that could start with a recent year is asked about', () => {
+    expect(planRow({ Date: '26-12-05' })).toMatchObject({
+        ambiguousDate: { dayFirst: '2005-12-26', yearFirst: '2026-12-05' },
+        readyFields: [],
+    });
+});
+
+test('a short date is read year first when the user says so', () => {
+    expect(planRow({ Date: '26-12-05' }, { dateOrder: 'yearFirst' }).readyFields).toMatchObject([
+        { dateApplied: '2026-12-05' },
+    ]);
+});
+
 test('a word that its status conveys stays out of the notes', () => {
     expect(planRow({ Status: 'Rejected' }).readyFields[0].notes).toBe('');
 });
