@@ -1,16 +1,9 @@
+import { memoizeByRecord } from '../utils/collections';
 import { foldText } from '../utils/text';
 
-// Records are immutable, so a record's folded text stays valid for as long as the record exists.
-const searchTextCache = new WeakMap();
-
-function getSearchText(application) {
-    let searchText = searchTextCache.get(application);
-    if (searchText === undefined) {
-        searchText = foldText(`${application.title}\n${application.company}\n${application.notes}`);
-        searchTextCache.set(application, searchText);
-    }
-    return searchText;
-}
+const getSearchText = memoizeByRecord(({ title, company, notes }) =>
+    foldText(`${title}\n${company}\n${notes}`),
+);
 
 /** Does the work of the first search ahead of it. */
 export function prepareSearch(applications) {

@@ -5,9 +5,14 @@ import {
     parsePreferences,
     partitionRecords,
 } from '../domain/documentSchemas';
+import { memoizeByRecord } from '../utils/collections';
+
+// A write usually changes one record, so the text of the others is reused.
+const serializeRecord = memoizeByRecord(record => JSON.stringify(record));
 
 export function serializeDocument(data) {
-    return JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
+    const dataText = Array.isArray(data) ? `[${data.map(serializeRecord).join(',')}]` : serializeRecord(data);
+    return `{"schemaVersion":${SCHEMA_VERSION},"data":${dataText}}`;
 }
 
 function parseJsonOrNull(text) {

@@ -34,3 +34,16 @@ export function replaceRecords(records, replacements) {
 export function hasChangedFields(record, fields) {
     return Object.keys(fields).some(name => fields[name] !== record[name]);
 }
+
+/** Caches `computeValue(record)` for as long as the record exists. Records are immutable. */
+export function memoizeByRecord(computeValue) {
+    const valuesByRecord = new WeakMap();
+    return record => {
+        let value = valuesByRecord.get(record);
+        if (value === undefined) {
+            value = computeValue(record);
+            valuesByRecord.set(record, value);
+        }
+        return value;
+    };
+}

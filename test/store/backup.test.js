@@ -69,6 +69,14 @@ test("a restore replaces the notifications with the backup's", async () => {
     expect(device.getPendingIds()).toEqual([backup.documents.reminders[0].id]);
 });
 
+test('a restore on a new phone asks for permission and schedules the reminders', async () => {
+    const { device, run } = await launchStoreWith({ permission: 'undetermined' });
+
+    await run(restoreBackup(backup));
+
+    expect(device.getPendingIds()).toHaveLength(1);
+});
+
 test('a failed restore changes nothing', async () => {
     const { device, run, getState } = await launchStoreWith({ applications: [application] });
     const initialRows = new Map(device.rows);

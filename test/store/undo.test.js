@@ -1,4 +1,4 @@
-import { selectToast } from '../../src/store/slices/toastSlice';
+import { selectToast, toastDismissed } from '../../src/store/slices/toastSlice';
 import {
     saveApplicationEdit,
     setApplicationsArchived,
@@ -85,6 +85,14 @@ test('the next write dismisses Undo, also when Undo is already queued behind it'
     ]);
 
     expect(await device.readStored('applications')).toMatchObject([{ status: 'declined', notes: 'Kept' }]);
+});
+
+test('a queued Undo runs although its toast has expired meanwhile', async () => {
+    const { device, dispatch, getState, runUndo } = await launchAfterChange();
+
+    await Promise.all([runUndo(), dispatch(toastDismissed(selectToast(getState()).id))]);
+
+    expect(await device.readStored('applications')).toEqual([application]);
 });
 
 test('switching segment keeps Undo', async () => {

@@ -20,7 +20,7 @@ import {
     selectionEnded,
 } from '../slices/applicationListSlice';
 import { selectStatusFilter } from '../slices/preferencesSlice';
-import { selectToast, toastShown } from '../slices/toastSlice';
+import { selectUndoSnapshot, toastShown } from '../slices/toastSlice';
 import { commitWrite, commitWriteOrShowError } from './commitWrite';
 import { updatePreferences } from './preferenceThunks';
 
@@ -120,7 +120,7 @@ export function deleteApplications(applicationIds) {
 export function undoChange(snapshot) {
     return commitWriteOrShowError(({ readDocument, state }) => {
         // A write that was ahead in the queue has dismissed this Undo.
-        if (selectToast(state)?.undoSnapshot !== snapshot) {
+        if (selectUndoSnapshot(state) !== snapshot) {
             return {};
         }
         const readReminders = () => readDocument('reminders');

@@ -4,10 +4,12 @@ import { DOCUMENT_NAMES } from '../../domain/documentSchemas';
 import { DocumentNotLoadedError } from '../../repository/errors';
 import { documentsReplaced } from '../actions';
 import { selectLoadedDocument } from '../selectors/documentSelectors';
+import { selectPendingReminders } from '../selectors/reminderSelectors';
 import { selectLoadStatuses } from '../slices/storageSlice';
 import { toastShown } from '../slices/toastSlice';
 import { updatePreferences } from './preferenceThunks';
 import { reconcileReminders } from './reconcileReminders';
+import { requestPermissionIfUndetermined } from './reminderThunks';
 
 export function saveBackup() {
     return async (dispatch, getState, { files, repository, writeQueue }) => {
@@ -48,5 +50,9 @@ export function restoreBackup({ documents, recovery }) {
             dispatch(documentsReplaced({ documents }));
             dispatch(toastShown({ message: 'Backup restored' }));
             dispatch(reconcileReminders('replace'));
+            // On a new phone nothing else would ask, and the restored reminders would stay silent.
+            if (selectPendingReminders(getState()).length > 0) {
+                dispatch(requestPermissionIfUndetermined());
+            }
         });
 }

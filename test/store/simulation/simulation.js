@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { STATUSES } from '../../../src/domain/constants';
-import { COLLECTION_NAMES, DOCUMENT_NAMES } from '../../../src/domain/recordSchemas';
+import { COLLECTION_NAMES, DOCUMENT_NAMES } from '../../../src/domain/documentSchemas';
 import { buildApplication, buildReminder } from '../../support/builders';
 import { MINUTE_MS, createTimestampIn, flushPromises, installClock } from '../../support/clock';
 import { createDevice } from '../../support/device';

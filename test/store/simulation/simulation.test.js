@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
-import { COLLECTION_NAMES } from '../../../src/domain/recordSchemas';
+import { COLLECTION_NAMES } from '../../../src/domain/documentSchemas';
 import { selectSegmentCounts, selectStatusCounts } from '../../../src/store/selectors/listSelectors';
 import { selectIsLoaded } from '../../../src/store/slices/storageSlice';
 import { reconcileReminders } from '../../../src/store/thunks/reconcileReminders';
