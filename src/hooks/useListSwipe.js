@@ -5,13 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const TOUCH_SLOP = [-10, 10];
 
-/** Tracks the row under the finger and the one open row. A row is `{ follow, close }`, from `useRowSwipe`. */
+/** Tracks the row under the finger and the one open row. A row is `{ startTracking, closeRow }`, from `useRowSwipe`. */
 function createSwipeGroup(drag) {
     let touchedRow = null;
     let openRow = null;
 
     function closeOpenRow() {
-        openRow?.close();
+        openRow?.closeRow();
         openRow = null;
     }
 
@@ -26,7 +26,7 @@ function createSwipeGroup(drag) {
         if (touchedRow !== openRow) {
             closeOpenRow();
             openRow = touchedRow;
-            openRow?.follow();
+            openRow?.startTracking();
         }
     }
 

@@ -6,7 +6,7 @@ import { EASE_OUT_TIMING } from '../theme';
 /** One row's part in a `useListSwipe`. `recordId` identifies the record that the recycled row shows. */
 export function useRowSwipe(swipeGroup, recordId) {
     const translateX = useSharedValue(0);
-    // `{ recordId, isFollowing }` from the start of a swipe until the row has closed again.
+    // `{ recordId, isTracking }` from the start of a swipe until the row has closed again.
     const [swipe, setSwipe] = useState(null);
     const isSwiped = swipe?.recordId === recordId;
     if (swipe !== null && !isSwiped) {
@@ -16,11 +16,11 @@ export function useRowSwipe(swipeGroup, recordId) {
     useLayoutEffect(() => (isSwiped ? () => translateX.set(0) : undefined), [isSwiped, translateX]);
 
     const row = useMemo(() => {
-        const endSwipe = () => setSwipe(current => (current?.isFollowing ? current : null));
+        const endSwipe = () => setSwipe(current => (current?.isTracking ? current : null));
         return {
-            follow: () => setSwipe({ recordId, isFollowing: true }),
-            close() {
-                setSwipe({ recordId, isFollowing: false });
+            startTracking: () => setSwipe({ recordId, isTracking: true }),
+            closeRow() {
+                setSwipe({ recordId, isTracking: false });
                 translateX.set(withTiming(0, EASE_OUT_TIMING, () => scheduleOnRN(endSwipe)));
             },
         };
@@ -35,7 +35,7 @@ export function useRowSwipe(swipeGroup, recordId) {
         swipeGroup,
         translateX,
         isSwiped,
-        isFollowing: isSwiped && swipe.isFollowing,
+        isTracking: isSwiped && swipe.isTracking,
         handleTouchCapture,
     };
 }

@@ -2,7 +2,7 @@ import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-commu
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-function InlinePicker({ mode, value, minimumDate, maximumDate, colorScheme, accentColor, onChange }) {
+function EmbeddedPicker({ mode, value, minimumDate, maximumDate, colorScheme, accentColor, onChange }) {
     return (
         <NativeDateTimePicker
             mode={mode}
@@ -63,7 +63,7 @@ function DialogPicker({ mode, value, minimumDate, maximumDate, onChange, onClose
  * that calls `onChange` on each change. On Android it is a dialog that calls `onChange` on
  * confirmation, and `onClose` however it ends.
  */
-export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : InlinePicker;
+export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : EmbeddedPicker;
 
 const styles = StyleSheet.create({
     // The native view overrides `width` with its measured size, which overflows a 320-point phone.

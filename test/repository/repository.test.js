@@ -1,4 +1,4 @@
-import { DOCUMENT_NAMES, EMPTY_DOCUMENTS } from '../../src/domain/recordSchemas';
+import { DOCUMENT_NAMES, EMPTY_DOCUMENTS } from '../../src/domain/documentSchemas';
 import { createRepository } from '../../src/repository/repository';
 import { buildApplication } from '../support/builders';
 import { createDevice } from '../support/device';

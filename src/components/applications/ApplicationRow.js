@@ -41,6 +41,7 @@ export function ApplicationRow({
 
     const toggleSelection = () => handlers.onToggleSelection(application);
     const changeStatus = () => handlers.onChangeStatus(application);
+    const longPressProps = { delayLongPress: LONG_PRESS_DELAY_MS, onLongPress: toggleSelection };
     const swipeActions = [
         {
             name: application.archived ? 'unarchive' : 'archive',
@@ -71,9 +72,9 @@ export function ApplicationRow({
                 aria-selected={isSelected}
                 {...getAccessibilityActionProps(isSelecting ? [] : accessibilityActions)}
                 disabled={swipe.isSwiped}
-                delayLongPress={LONG_PRESS_DELAY_MS}
+
                 onPress={isSelecting ? toggleSelection : () => handlers.onOpen(application)}
-                onLongPress={toggleSelection}
+                {...longPressProps}
                 style={({ pressed }) => [
                     styles.row,
                     pressed && !swipe.isSwiped && styles.pressedRow,
@@ -87,7 +88,10 @@ export function ApplicationRow({
                     isSelecting={isSelecting}
                     isSelected={isSelected}
                     isNarrow={isNarrow}
-                    onStatusPress={isSelecting ? toggleSelection : changeStatus}
+                    chipPressProps={{
+                        ...longPressProps,
+                        onPress: isSelecting ? toggleSelection : changeStatus,
+                    }}
                 />
             </Pressable>
         </SwipeableRow>

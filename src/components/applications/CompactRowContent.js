@@ -8,7 +8,7 @@ export function CompactRowContent({
     isSelecting,
     isSelected,
     isNarrow,
-    onStatusPress,
+    chipPressProps,
 }) {
     // The shorter text keeps its width up to a share of the line, and the longer one takes the rest.
     const isTitleLonger = title.length >= company.length;
@@ -39,7 +39,7 @@ export function CompactRowContent({
                     </AppText>
                 </View>
             </View>
-            <StatusChipButton status={status} hasDot={!isNarrow} onPress={onStatusPress} />
+            <StatusChipButton status={status} hasDot={!isNarrow} pressProps={chipPressProps} />
         </View>
     );
 }

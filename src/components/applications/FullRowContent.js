@@ -30,12 +30,12 @@ export function FullRowContent({
     isSelecting,
     isSelected,
     isNarrow,
-    onStatusPress,
+    chipPressProps,
 }) {
     const { title, company, dateApplied, status, notes, archivedReason } = application;
     const notesPreview = truncateText(collapseWhitespace(notes), MAX_NOTES_PREVIEW_LENGTH);
     const statusChip = (
-        <StatusChipButton status={status} hasDot hasChevron={!isSelecting} onPress={onStatusPress} />
+        <StatusChipButton status={status} hasDot hasChevron={!isSelecting} pressProps={chipPressProps} />
     );
     return (
         <View style={styles.row}>

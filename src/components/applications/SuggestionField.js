@@ -25,7 +25,7 @@ function Assistance({ notice, suggestions, hint, value, onSelect }) {
 export function SuggestionField({ form, name, nextName, getAssistance, ...textFieldProps }) {
     const { inputProps, errorMessage } = useTextField(form, name, nextName);
 
-    function selectSuggestion(suggestion) {
+    function handleSuggestionSelect(suggestion) {
         inputProps.onChangeText(suggestion);
         form.setFocus(nextName);
     }
@@ -39,7 +39,7 @@ export function SuggestionField({ form, name, nextName, getAssistance, ...textFi
                     <Assistance
                         {...getAssistance(inputProps.value)}
                         value={inputProps.value}
-                        onSelect={selectSuggestion}
+                        onSelect={handleSuggestionSelect}
                     />
                 )}
             </View>

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -7,10 +8,10 @@ import { AppText, Icon, PressableArea } from '../common';
 const ACTION_WIDTH = 80;
 const TOGGLE_DISTANCE = 40;
 // A flick counts as the distance that it would cover in this time.
-const FLICK_SECONDS = 0.05;
+const VELOCITY_PROJECTION_SECONDS = 0.05;
 
 /** While mounted, moves `translateX` with the list's drag, on the UI thread. */
-function DragFollower({ swipeGroup: { drag, closeOpenRow }, translateX, width }) {
+function DragTracker({ swipeGroup: { drag, closeOpenRow }, translateX, width }) {
     const isOpen = useSharedValue(false);
     useAnimatedReaction(
         () => drag.get(),
@@ -19,7 +20,7 @@ function DragFollower({ swipeGroup: { drag, closeOpenRow }, translateX, width })
                 translateX.set(clamp(translationX - (isOpen.get() ? width : 0), -width, 0));
                 return;
             }
-            const projectedX = translationX + velocityX * FLICK_SECONDS;
+            const projectedX = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
             isOpen.set(projectedX < (isOpen.get() ? TOGGLE_DISTANCE : -TOGGLE_DISTANCE));
             if (isOpen.get()) {
                 translateX.set(withTiming(-width, EASE_OUT_TIMING));
@@ -51,7 +52,9 @@ function SwipeAction({ label, icon, isDestructive, onPress }) {
 /** Reveals `actions` on a swipe to the left. `swipe` comes from `useRowSwipe`. */
 export function SwipeableRow({ swipe, actions, children }) {
     const styles = useStyles();
-    const { swipeGroup, translateX, isSwiped, isFollowing, handleTouchCapture } = swipe;
+    const { swipeGroup, translateX, isSwiped, isTracking, handleTouchCapture } = swipe;
+    // Reanimated restarts an inline style whenever it gets a new object.
+    const slideStyle = useMemo(() => ({ transform: [{ translateX }] }), [translateX]);
 
     function runAction(action) {
         swipeGroup.closeOpenRow();
@@ -67,7 +70,7 @@ export function SwipeableRow({ swipe, actions, children }) {
                     ))}
                 </View>
             )}
-            <Animated.View style={{ transform: [{ translateX }] }}>
+            <Animated.View style={slideStyle}>
                 {children}
                 {isSwiped && (
                     <Pressable
@@ -77,8 +80,8 @@ export function SwipeableRow({ swipe, actions, children }) {
                     />
                 )}
             </Animated.View>
-            {isFollowing && (
-                <DragFollower
+            {isTracking && (
+                <DragTracker
                     swipeGroup={swipeGroup}
                     translateX={translateX}
                     width={actions.length * ACTION_WIDTH}

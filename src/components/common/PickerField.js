@@ -13,7 +13,7 @@ const MAX_NARROW_TEXT_LENGTH = 9;
 export function PickerField({ label, text, leading, icon, isOpen, isInvalid, onPress, children }) {
     const outlineStyle = useInputOutlineStyle({ isActive: isOpen, isInvalid });
     const { isNarrow, isSingleColumn } = useWindowLayout();
-    const isCrowded = isNarrow && !isSingleColumn && text.length > MAX_NARROW_TEXT_LENGTH;
+    const isTextTooLong = isNarrow && !isSingleColumn && text.length > MAX_NARROW_TEXT_LENGTH;
     return (
         <Field label={label}>
             <PressableArea
@@ -25,8 +25,8 @@ export function PickerField({ label, text, leading, icon, isOpen, isInvalid, onP
                 style={[outlineStyle, styles.button]}
             >
                 {leading}
-                <AppText style={[styles.text, isCrowded && styles.crowdedText]}>{text}</AppText>
-                {!isCrowded && <Icon name={icon} size={17} color="onSurfaceMuted" />}
+                <AppText style={[styles.text, isTextTooLong && styles.reducedText]}>{text}</AppText>
+                {!isTextTooLong && <Icon name={icon} size={17} color="onSurfaceMuted" />}
             </PressableArea>
             {children}
         </Field>
@@ -36,5 +36,5 @@ export function PickerField({ label, text, leading, icon, isOpen, isInvalid, onP
 const styles = StyleSheet.create({
     button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
     text: { flex: 1 },
-    crowdedText: { fontSize: 14 },
+    reducedText: { fontSize: 14 },
 });

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { SPACING } from '../../theme';
 import { GroupCell } from './GroupCell';
@@ -28,7 +27,7 @@ function flattenSections(sections) {
 
 function renderItem({ item: { type, section, row, rowIndex } }) {
     if (type === 'header') {
-        return <SectionHeader title={section.title} detail={section.detail} action={section.action} />;
+        return <SectionHeader title={section.title} action={section.action} />;
     }
     return (
         <GroupCell isFirst={rowIndex === 0} isLast={rowIndex === section.rows.length - 1}>
@@ -37,13 +36,12 @@ function renderItem({ item: { type, section, row, rowIndex } }) {
     );
 }
 
-/** A page of groups of any length. `sections` are `{ title, detail, action, rows, renderRow }`; empty ones are left out. */
+/** A page of groups of any length. `sections` are `{ title, action, rows, renderRow }`; empty ones are left out. */
 export function VirtualizedSections({ sections, header, emptyState }) {
     const { insets, pagePadding } = useWindowLayout();
-    const items = useMemo(() => flattenSections(sections), [sections]);
     return (
         <FlashList
-            data={items}
+            data={flattenSections(sections)}
             renderItem={renderItem}
             keyExtractor={item => item.key}
             getItemType={item => item.type}

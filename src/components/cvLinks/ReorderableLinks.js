@@ -16,16 +16,17 @@ export function ReorderableLinks({ links, header, onOpen, onCopy, onOpenMenu, on
     // The dropped order is shown during the write. After it, `links` is right whatever the outcome.
     const [droppedLinks, setDroppedLinks] = useState(null);
     // A drag that started after a quick tap had ended would never be released.
-    const isFingerDown = useSharedValue(false);
+    const isPointerDown = useSharedValue(false);
     // Limiting the drag gesture to the handles' column leaves the rest of the list free to scroll.
     const handleColumnWidth = pagePadding.paddingHorizontal + SIZES.touchTarget;
     const panGesture = useMemo(
         () =>
             Gesture.Pan()
                 .hitSlop({ left: 0, width: handleColumnWidth })
-                .onTouchesDown(() => isFingerDown.set(true))
-                .onTouchesUp(() => isFingerDown.set(false)),
-        [handleColumnWidth, isFingerDown],
+                .onTouchesDown(() => isPointerDown.set(true))
+                .onTouchesUp(() => isPointerDown.set(false))
+                .onTouchesCancelled(() => isPointerDown.set(false)),
+        [handleColumnWidth, isPointerDown],
     );
 
     async function handleReorder({ from, to }) {
@@ -40,7 +41,7 @@ export function ReorderableLinks({ links, header, onOpen, onCopy, onOpenMenu, on
                 link={link}
                 isFirst={index === 0}
                 isLast={index === links.length - 1}
-                canStartDrag={() => isFingerDown.get()}
+                canStartDrag={() => isPointerDown.get()}
                 onOpen={() => onOpen(link)}
                 onCopy={() => onCopy(link)}
                 onOpenMenu={() => onOpenMenu(link)}

@@ -10,6 +10,7 @@ import {
     Banner,
     Button,
     Columns,
+    EmptyState,
     ListRow,
     Page,
     PageScrollView,
@@ -18,7 +19,7 @@ import {
     TextButton,
 } from '../../components/common';
 import { RemindersSection } from '../../components/reminders/RemindersSection';
-import { ARCHIVE_REASON_LABELS } from '../../config/labels';
+import { APPLICATION_MISSING_MESSAGE, ARCHIVE_REASON_LABELS } from '../../config/labels';
 import { ROUTES } from '../../config/routeNames';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { selectApplication } from '../../store/selectors/documentSelectors';
@@ -113,7 +114,17 @@ export function ApplicationDetailScreen({ navigation, route }) {
         </StackHeader>
     );
     if (!application) {
-        return <Page header={header} />;
+        return (
+            <Page header={header}>
+                <PageScrollView>
+                    <EmptyState
+                        icon="briefcase"
+                        title={APPLICATION_MISSING_MESSAGE}
+                        message="Go back to see your applications."
+                    />
+                </PageScrollView>
+            </Page>
+        );
     }
 
     const footer = (

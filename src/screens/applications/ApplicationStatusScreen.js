@@ -38,14 +38,14 @@ export function ApplicationStatusScreen({ navigation, route }) {
         hint: describeMove(applications, status),
     }));
 
-    function selectStatus(status) {
+    function handleStatusSelect(status) {
         navigation.goBack();
         dispatch(setApplicationsStatus(applicationIds, status));
     }
 
     return (
         <BottomSheet title="Change status" subtitle={subtitle}>
-            <OptionList options={options} selectedValue={sharedStatus} onSelect={selectStatus} />
+            <OptionList options={options} selectedValue={sharedStatus} onSelect={handleStatusSelect} />
         </BottomSheet>
     );
 }

@@ -30,12 +30,19 @@ export function ToastHost() {
     const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
     useEffect(() => {
+        if (toast !== null) {
+            AccessibilityInfo.announceForAccessibility(
+                toast.undoSnapshot ? `${toast.message}. Undo is available` : toast.message,
+            );
+        }
+    }, [toast]);
+
+    useEffect(() => {
         if (toast === null) {
             Toast.hide();
             return;
         }
         const { message, isError, undoSnapshot } = toast;
-        AccessibilityInfo.announceForAccessibility(undoSnapshot ? `${message}. Undo is available` : message);
         Toast.show({
             type: 'card',
             bottomOffset,

@@ -22,7 +22,7 @@ export function ImportColumnScreen({ navigation, route }) {
         subtitle: findExampleCell(table.rows, columnIndex),
     }));
 
-    function selectColumn(columnIndex) {
+    function handleColumnSelect(columnIndex) {
         dispatch(columnAssigned({ field, columnIndex }));
         navigation.goBack();
     }
@@ -32,7 +32,7 @@ export function ImportColumnScreen({ navigation, route }) {
             <OptionList
                 options={[...columnOptions, { value: null, label: 'None' }]}
                 selectedValue={options.columnIndexes[field]}
-                onSelect={selectColumn}
+                onSelect={handleColumnSelect}
             />
         </BottomSheet>
     );

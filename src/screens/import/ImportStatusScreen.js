@@ -17,7 +17,7 @@ export function ImportStatusScreen({ navigation, route }) {
     const { word } = route.params;
     const dispatch = useDispatch();
 
-    function selectMapping(mapping) {
+    function handleMappingSelect(mapping) {
         dispatch(statusWordMapped({ statusKey: word.key, mapping }));
         navigation.goBack();
     }
@@ -27,7 +27,7 @@ export function ImportStatusScreen({ navigation, route }) {
             title="Import as"
             subtitle={joinWithDots([getStatusWordLabel(word), formatCount(word.rowCount, 'row')])}
         >
-            <OptionList options={OPTIONS} selectedValue={word.mapping} onSelect={selectMapping} />
+            <OptionList options={OPTIONS} selectedValue={word.mapping} onSelect={handleMappingSelect} />
         </BottomSheet>
     );
 }

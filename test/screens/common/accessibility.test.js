@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { buildApplication, buildCvLink, buildReminder } from '../../support/builders';
 import { renderApp } from '../../support/renderApp';
 import {
@@ -100,6 +100,17 @@ test.each([
     await renderApp({ ...documents, preferences: { listMode } });
 
     expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', expectedScale);
+});
+
+test.each([
+    ['dark', 'light-content'],
+    ['light', 'dark-content'],
+])('the %s theme sets the status bar to %p', async (colorScheme, expectedStyle) => {
+    useColorScheme.mockReturnValue(colorScheme);
+
+    await renderApp();
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expectedStyle);
 });
 
 test('the list keeps a readable width on a tablet', async () => {

@@ -126,6 +126,14 @@ describe('the link sheet', () => {
         expect(await device.readStored('cvLinks')).toEqual([{ ...github, label: 'Code' }]);
     });
 
+    test('asks for the URL keyboard without autocorrect', async () => {
+        await renderCvTab();
+
+        await pressButton('Add link');
+
+        expect(screen.getByLabelText('URL').props).toMatchObject({ inputMode: 'url', autoCorrect: false });
+    });
+
     test('rejects another scheme inline', async () => {
         await renderCvTab();
         await fillNewLink('mailto:jobs@example.com');

@@ -116,6 +116,20 @@ describe('an import', () => {
         );
     });
 
+    test.each([
+        ['a skipped row', 'QA,,2027-01-04,', ['Row 2', 'No company']],
+        [
+            'a shortened value',
+            `${'x'.repeat(121)},Orchard,2027-01-04,`,
+            ['Row 2', 'Job title cut to 120 characters'],
+        ],
+        ['an unrecognised status word', 'QA,Orchard,2027-01-04,on hold', ['on hold · 1', 'Not recognised']],
+    ])('lists %s', async (_, row, expectedTexts) => {
+        await renderImport(encodeText(`Role,Company,Date,Status\n${row}`));
+
+        expectedTexts.forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
+    });
+
     test('adds the rows in one write', async () => {
         const { backend } = await renderImport(readFixture('spreadsheets/linkedin.csv'));
         const setMany = jest.spyOn(backend, 'setMany');

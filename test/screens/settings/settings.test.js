@@ -16,6 +16,12 @@ test("the app's name and version are shown", async () => {
     expect(screen.getByText(`Offerbound ${version}`)).toBeOnTheScreen();
 });
 
+test('the privacy line is shown', async () => {
+    await renderSettings();
+
+    expect(screen.getByText('Everything stays on this phone. No account, no tracking.')).toBeOnTheScreen();
+});
+
 describe('notifications', () => {
     test('"Not set" prompts for permission', async () => {
         await renderSettings({ permission: 'undetermined' });
@@ -31,6 +37,15 @@ describe('notifications', () => {
         await pressButton(/Notifications/);
 
         expect(system.getOpenedSettings()).toEqual(['notifications']);
+    });
+
+    test('system settings that cannot be opened are reported', async () => {
+        const { scheduler } = await renderSettings();
+        jest.spyOn(scheduler, 'openSettings').mockRejectedValue(new Error('No activity'));
+
+        await pressButton(/Notifications/);
+
+        expect(screen.getByText("Couldn't open your phone's settings")).toBeOnTheScreen();
     });
 
     test('the status is refreshed on foreground', async () => {
@@ -65,7 +80,7 @@ describe('Delete all data', () => {
         const device = await renderSettings({
             applications: [application],
             reminders,
-            cvLinks: [buildCvLink(), 'invalid'],
+            cvLinks: [buildCvLink(), { id: 'invalid' }],
             preferences: { lastSegment: 'archived' },
         });
         await pressButton('Delete all data');
@@ -112,6 +127,15 @@ describe('Delete all data', () => {
 
         expect(screen.getByText('No applications yet')).toBeOnTheScreen();
         expect(screen.queryByText(/damaged/)).not.toBeOnTheScreen();
+    });
+
+    test('reports notifications that it could not remove', async () => {
+        const { scheduler } = await renderDeleteDialog();
+        jest.spyOn(scheduler, 'cancelAllNotifications').mockRejectedValue(new Error('Unavailable'));
+
+        await confirmDelete();
+
+        expect(screen.getByText(/some notifications or temporary files remain/)).toBeOnTheScreen();
     });
 
     test('reports a failure', async () => {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
 import { DeleteApplicationsDialog } from '../../../components/applications/DeleteApplicationsDialog';
-import { LeavingItem } from '../../../components/applications/LeavingItem';
+import { ExitingItem } from '../../../components/applications/ExitingItem';
 import { ADD_BUTTON_CLEARANCE, LIST_DRAW_DISTANCE, SectionHeader } from '../../../components/common';
 import { ROUTES } from '../../../config/routeNames';
-import { useLeavingRows } from '../../../hooks/useLeavingRows';
+import { useExitingRows } from '../../../hooks/useExitingRows';
 import { useListScrollPosition } from '../../../hooks/useListScrollPosition';
 import { useListSwipe } from '../../../hooks/useListSwipe';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
@@ -62,7 +62,7 @@ export function ApplicationList({ header }) {
     const listMode = useSelector(selectListMode);
     const isSelecting = useSelector(selectIsSelecting);
     const createdApplicationId = useSelector(selectCreatedApplicationId);
-    const items = useLeavingRows(useSelector(selectListItems), viewKey);
+    const items = useExitingRows(useSelector(selectListItems), viewKey);
     const { listRef, trackScroll } = useListScrollPosition({
         items,
         viewKey,
@@ -96,7 +96,7 @@ export function ApplicationList({ header }) {
                         handlers={handlers}
                     />
                 );
-            return item.isLeaving ? <LeavingItem>{content}</LeavingItem> : content;
+            return item.isExiting ? <ExitingItem>{content}</ExitingItem> : content;
         },
         [handlers, isNarrow, listMode, swipeGroup],
     );

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { EASE_OUT_TIMING } from '../../theme';
 
 /** Fades its content out and shrinks, so that the rows below close the gap. */
-export function LeavingItem({ children }) {
+export function ExitingItem({ children }) {
     const height = useSharedValue(0);
     const progress = useSharedValue(0);
     const animatedStyle = useAnimatedStyle(() => ({

@@ -3,30 +3,31 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS } from '../theme';
 
 // Collapsing more rows than this would mount many more behind them.
-const MAX_LEAVING_ITEM_COUNT = 10;
+const MAX_EXITING_ITEM_COUNT = 10;
 
 /** Returns `displayedItems` with the removed ones flagged, or `items` when the change is not a small removal. */
-function flagLeavingItems(displayedItems, items) {
+function flagExitingItems(displayedItems, items) {
     const removedCount = displayedItems.length - items.length;
-    if (removedCount <= 0 || removedCount > MAX_LEAVING_ITEM_COUNT) {
+    if (removedCount <= 0 || removedCount > MAX_EXITING_ITEM_COUNT) {
         return items;
     }
-    const leavingItems = [];
+    const exitingItems = [];
     let itemIndex = 0;
     displayedItems.forEach(displayedItem => {
         if (displayedItem.key === items[itemIndex]?.key) {
             // Headers take their new count at once. Rows keep their corners until the gap has closed.
-            leavingItems.push(displayedItem.type === 'header' ? items[itemIndex] : displayedItem);
+            exitingItems.push(displayedItem.type === 'header' ? items[itemIndex] : displayedItem);
             itemIndex += 1;
         } else {
-            leavingItems.push({ ...displayedItem, isLeaving: true });
+            exitingItems.push({ ...displayedItem, isExiting: true });
         }
     });
-    return leavingItems;
+    // Unmatched items mean that the order changed too.
+    return itemIndex === items.length ? exitingItems : items;
 }
 
-/** Keeps removed `items` in the list, with `isLeaving`, while they animate out. A new `viewKey` applies at once. */
-export function useLeavingRows(items, viewKey) {
+/** Keeps removed `items` in the list, with `isExiting`, while they animate out. A new `viewKey` applies at once. */
+export function useExitingRows(items, viewKey) {
     const isMotionReduced = useReducedMotion();
     const [list, setList] = useState({ items, viewKey, displayedItems: items });
 
@@ -35,7 +36,7 @@ export function useLeavingRows(items, viewKey) {
         setList({
             items,
             viewKey,
-            displayedItems: shouldAnimate ? flagLeavingItems(list.displayedItems, items) : items,
+            displayedItems: shouldAnimate ? flagExitingItems(list.displayedItems, items) : items,
         });
     }
 

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useLeavingRows } from '../../src/hooks/useLeavingRows';
+import { useExitingRows } from '../../src/hooks/useExitingRows';
 import { installClock } from '../support/clock';
 
 jest.mock('react-native-reanimated', () => ({
@@ -13,7 +13,7 @@ const [firstRow, secondRow] = ['first', 'second'].map(key => ({ type: 'row', key
 function renderRemoval({ viewKey = 'active', isMotionReduced = false } = {}) {
     installClock();
     useReducedMotion.mockReturnValue(isMotionReduced);
-    const { result, rerender } = renderHook(props => useLeavingRows(props.items, props.viewKey), {
+    const { result, rerender } = renderHook(props => useExitingRows(props.items, props.viewKey), {
         initialProps: { items: [firstRow, secondRow], viewKey: 'active' },
     });
     rerender({ items: [secondRow], viewKey });
@@ -21,7 +21,7 @@ function renderRemoval({ viewKey = 'active', isMotionReduced = false } = {}) {
 }
 
 test('a removed row stays while it animates out', () => {
-    expect(renderRemoval().current).toEqual([{ ...firstRow, isLeaving: true }, secondRow]);
+    expect(renderRemoval().current).toEqual([{ ...firstRow, isExiting: true }, secondRow]);
 });
 
 test('a removed row is gone after the animation', () => {
