@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Linking, View } from 'react-native';
+import { AccessibilityInfo, AppState, Dimensions, Linking, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { flushPromises, installClock } from './clock';
@@ -33,6 +33,8 @@ export async function waitUntilIdle() {
 /** Creates a device for `launchApp`. See `createDevice` for `deviceOptions`. */
 export async function prepareDevice({ now, metrics = PHONE_METRICS, ...deviceOptions } = {}) {
     installClock(now);
+    // The Jest preset's default is twice the normal text size.
+    Dimensions.set({ window: { ...metrics.frame, scale: 2, fontScale: 1 } });
     AccessibilityInfo.announceForAccessibility.mockClear();
     Linking.openURL.mockReset().mockResolvedValue();
     AppState.addEventListener.mockImplementation((_, listener) => {

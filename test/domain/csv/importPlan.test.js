@@ -106,7 +106,7 @@ test.each([
 ])('the first date is %p in a column of %p', (expectedDate, cells) => {
     const text = ['Company,Role,Date', ...cells.map(cell => `Northwind,Tester,${cell}`)].join('\n');
 
-    expect(planCsvImport(text).readyFields[0].dateApplied).toBe(expectedDate);
+    expect(planCsvImport(text, { dateOrder: 'dayFirst' }).readyFields[0].dateApplied).toBe(expectedDate);
 });
 
 test('a value over its limit is cut and reported', () => {
