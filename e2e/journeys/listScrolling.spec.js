@@ -32,7 +32,7 @@ function getTopRowLabel(page) {
         const listBox = list.getBoundingClientRect();
         return [...list.querySelectorAll('[data-testid=application-row]')]
             .map(row => ({ label: row.ariaLabel, box: row.getBoundingClientRect() }))
-            .filter(({ box }) => box.bottom > listBox.top + 1 && box.top < listBox.bottom)
+            .filter(({ box }) => box.bottom > listBox.top && box.top < listBox.bottom)
             .sort((first, second) => first.box.top - second.box.top)[0]?.label;
     });
 }

@@ -1,5 +1,6 @@
 const MOVE_STEP_COUNT = 12;
-const STEP_SECONDS = 0.03;
+const STEP_SECONDS = 0.016;
+const REST_MS = 200;
 const LONG_PRESS_MS = 800;
 
 function waitForFrame(page) {
@@ -32,7 +33,13 @@ async function startTouch(locator) {
         }
     }
 
-    return { moveBy, release: () => dispatchTouch('touchEnd', []) };
+    // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+    async function release() {
+        await page.waitForTimeout(REST_MS);
+        await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }
+
+    return { moveBy, release };
 }
 
 async function dragBy(locator, distance) {

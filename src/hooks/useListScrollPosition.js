@@ -19,12 +19,18 @@ export function useListScrollPosition({ items, viewKey, listMode, createdApplica
 
     // Row heights change with the mode, so the same offset would show other applications.
     useLayoutEffect(() => {
-        const index = firstVisibleIndexRef.current;
-        if (index > 0) {
-            // Android runs a scroll command before it mounts the taller content, so this waits a frame.
-            requestAnimationFrame(() => listRef.current?.scrollToIndex({ index, animated: false }));
+        if (firstVisibleIndexRef.current <= 0) {
+            return undefined;
         }
-    }, [listMode]);
+        // The offset keeps a rounding error from making the row above the first visible one.
+        const target = { index: firstVisibleIndexRef.current, animated: false, viewOffset: 1 };
+        let isCurrent = true;
+        // The first scroll uses estimated heights, and Android runs it before the new content is mounted.
+        listRef.current.scrollToIndex(target).then(() => isCurrent && listRef.current.scrollToIndex(target));
+        return () => {
+            isCurrent = false;
+        };
+    }, [listMode, viewKey]);
 
     const scrollToApplication = useEffectEvent(applicationId => {
         const index = items.findIndex(item => item.key === applicationId);
