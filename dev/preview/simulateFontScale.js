@@ -11,5 +11,7 @@ export function simulateFontScale(fontScale) {
     CSSStyleSheet.prototype.insertRule = function insertScaledRule(cssText, index) {
         return insertRule.call(this, scaleRule(cssText), index);
     };
-    Dimensions.get('window').fontScale = fontScale;
+    const reportFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+    reportFontScale();
+    Dimensions.addEventListener('change', reportFontScale);
 }
