@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch, useSelector } from 'react-redux';
@@ -28,6 +28,7 @@ import { OtherSegmentMatches } from './OtherSegmentMatches';
 
 // Rows outside the screen render on every change of filter, search or mode, so few are kept.
 const MAX_POOLED_ROW_COUNT = 6;
+const FIRST_PAINT_ITEM_COUNT = 40;
 
 function useRowHandlers(onDelete) {
     const dispatch = useDispatch();
@@ -61,7 +62,9 @@ export function ApplicationList({ header }) {
     const viewKey = useSelector(selectViewKey);
     const listMode = useSelector(selectListMode);
     const isSelecting = useSelector(selectIsSelecting);
-    const createdApplicationId = useSelector(selectCreatedApplicationId);
+    const createdApplicationId = useDeferredValue(useSelector(selectCreatedApplicationId));
+    // FlashList lays out every item, so a new view paints its first items and gets the rest afterwards.
+    const isFirstPaint = useDeferredValue(viewKey, null) !== viewKey;
     const items = useExitingRows(useSelector(selectListItems), viewKey);
     const { listRef, trackScroll } = useListScrollPosition({
         items,
@@ -127,7 +130,7 @@ export function ApplicationList({ header }) {
                     <FlashList
                         ref={listRef}
                         testID="application-list"
-                        data={items}
+                        data={isFirstPaint ? items.slice(0, FIRST_PAINT_ITEM_COUNT) : items}
                         renderItem={renderItem}
                         keyExtractor={getItemKey}
                         getItemType={item => item.type}
