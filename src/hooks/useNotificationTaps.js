@@ -4,7 +4,7 @@ import { APPLICATION_MISSING_MESSAGE } from '../config/labels';
 import { ROUTES } from '../config/routeNames';
 import { selectApplication } from '../store/selectors/documentSelectors';
 import { selectionEnded } from '../store/slices/applicationListSlice';
-import { selectLoadStatuses } from '../store/slices/storageSlice';
+import { selectIsLoaded } from '../store/slices/storageSlice';
 import { toastShown } from '../store/slices/toastSlice';
 import { useServices } from './useServices';
 
@@ -24,7 +24,7 @@ export function useNotificationTaps(navigationRef, isNavigationReady) {
             const routes = [{ ...tabsRoute, params: { screen: ROUTES.applications } }];
             if (selectApplication(state, applicationId)) {
                 routes.push({ name: ROUTES.applicationDetail, params: { applicationId } });
-            } else if (selectLoadStatuses(state).applications === 'loaded') {
+            } else if (selectIsLoaded(state, 'applications')) {
                 store.dispatch(toastShown({ message: APPLICATION_MISSING_MESSAGE }));
             }
             store.dispatch(selectionEnded());

@@ -1,7 +1,7 @@
 import { SAVE_FAILED_MESSAGE } from '../../config/labels';
 import { hasChangedFields } from '../../utils/collections';
 import { preferencesChanged } from '../slices/preferencesSlice';
-import { selectLoadStatuses } from '../slices/storageSlice';
+import { selectIsLoaded } from '../slices/storageSlice';
 import { toastShown } from '../slices/toastSlice';
 
 /** Applies `changes` at once and stores them afterwards, so that the list never waits for storage. */
@@ -11,7 +11,7 @@ export function updatePreferences(changes) {
             return;
         }
         dispatch(preferencesChanged(changes));
-        if (selectLoadStatuses(getState()).preferences !== 'loaded') {
+        if (!selectIsLoaded(getState(), 'preferences')) {
             return;
         }
         try {

@@ -1,6 +1,6 @@
 import { DOCUMENT_NAMES, EMPTY_DOCUMENTS } from '../../domain/documentSchemas';
 import { documentsLoaded, documentsReplaced } from '../actions';
-import { selectLoadStatuses } from '../slices/storageSlice';
+import { selectIsLoaded, selectLoadStatuses } from '../slices/storageSlice';
 import { toastShown } from '../slices/toastSlice';
 import { reconcileReminders } from './reconcileReminders';
 
@@ -9,7 +9,7 @@ export function loadDocuments() {
     return async (dispatch, getState, { repository, writeQueue }) => {
         await writeQueue.enqueue(async () => {
             const now = new Date().toISOString();
-            const names = DOCUMENT_NAMES.filter(name => selectLoadStatuses(getState())[name] !== 'loaded');
+            const names = DOCUMENT_NAMES.filter(name => !selectIsLoaded(getState(), name));
             const results = await Promise.allSettled(names.map(name => repository.loadDocument(name, now)));
 
             const payload = { documents: {}, loadStatuses: {}, recoveredNames: [] };
