@@ -26,7 +26,12 @@ module.exports = {
     'detail-reminder-states': { steps: [loadEveryReminderState, openFirstApplication, scrollToDetails] },
     'detail-notifications-denied': { parameters: { permission: 'denied' }, steps: [openFirstApplication] },
     'detail-scheduling-failed': { steps: [failScheduling, foregroundApp, openFirstApplication] },
-    'detail-archived': { steps: [openTab('Archived'), page => getRow(page, 'Cloud Engineer').tap()] },
+    'detail-archived': {
+        steps: [
+            openTab('Archived'),
+            page => getRow(page, 'Cloud Engineer').getByText('Cloud Engineer').tap(),
+        ],
+    },
     'detail-long-text': { steps: [loadLongText, openFirstApplication] },
     'detail-undo-toast': {
         steps: [openFirstApplication, page => page.getByRole('radio', { name: 'Declined' }).tap()],

@@ -72,7 +72,6 @@ export function ApplicationRow({
                 aria-selected={isSelected}
                 {...getAccessibilityActionProps(isSelecting ? [] : accessibilityActions)}
                 disabled={swipe.isSwiped}
-
                 onPress={isSelecting ? toggleSelection : () => handlers.onOpen(application)}
                 {...longPressProps}
                 style={({ pressed }) => [

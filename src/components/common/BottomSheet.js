@@ -32,7 +32,6 @@ export function BottomSheet({ title, subtitle, hasUnsavedChanges = false, footer
                 >
                     <Animated.View
                         role="dialog"
-
                         onAccessibilityEscape={transition.closeSheet}
                         onLayout={transition.handleSheetLayout}
                         style={[styles.sheet, { paddingBottom: insets.bottom }, transition.sheetStyle]}

@@ -16,6 +16,7 @@ import { selectListItems, selectViewKey } from '../../../store/selectors/listSel
 import {
     selectCreatedApplicationId,
     selectIsSelecting,
+    selectQuery,
     selectionToggled,
 } from '../../../store/slices/applicationListSlice';
 import { selectListMode } from '../../../store/slices/preferencesSlice';
@@ -62,6 +63,7 @@ export function ApplicationList({ header }) {
     const viewKey = useSelector(selectViewKey);
     const listMode = useSelector(selectListMode);
     const isSelecting = useSelector(selectIsSelecting);
+    const isSearching = useSelector(selectQuery) !== '';
     const createdApplicationId = useDeferredValue(useSelector(selectCreatedApplicationId));
     // FlashList lays out every item, so a new view paints its first items and gets the rest afterwards.
     const isFirstPaint = useDeferredValue(viewKey, null) !== viewKey;
@@ -92,7 +94,6 @@ export function ApplicationList({ header }) {
                         application={item.application}
                         isFirst={item.isFirst}
                         isLast={item.isLast}
-
                         listMode={listMode}
                         isNarrow={isNarrow}
                         swipeGroup={swipeGroup}
@@ -145,7 +146,7 @@ export function ApplicationList({ header }) {
                         contentContainerStyle={{
                             ...pagePadding,
                             flexGrow: 1,
-                            paddingBottom: hasRows ? ADD_BUTTON_CLEARANCE : 0,
+                            paddingBottom: hasRows || isSearching ? ADD_BUTTON_CLEARANCE : 0,
                         }}
                     />
                 </View>
